@@ -1,0 +1,1 @@
+"""Pure rules and value types. No module here performs I/O."""
