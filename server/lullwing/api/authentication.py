@@ -1,0 +1,26 @@
+"""The signed-in user of the current request."""
+
+from flask import g, request
+
+from lullwing.context import get_current_time, get_settings
+from lullwing.domain.errors import ErrorCode, LullwingError
+from lullwing.models.user import AuthSession, User
+from lullwing.services.sessions import authenticate_token
+
+
+def authenticate_request() -> None:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise LullwingError(ErrorCode.UNAUTHORIZED, "Authorization header must hold a bearer token")
+    g.auth_session = authenticate_token(
+        authorization.token, get_settings().secret_key, get_current_time()
+    )
+
+
+def get_current_session() -> AuthSession:
+    auth_session: AuthSession = g.auth_session
+    return auth_session
+
+
+def get_current_user() -> User:
+    return get_current_session().user

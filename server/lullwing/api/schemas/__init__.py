@@ -1,0 +1,1 @@
+"""Request and response bodies. Each one both validates and documents an endpoint."""

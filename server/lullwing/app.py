@@ -1,0 +1,58 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_compress import Compress
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from sqlalchemy import URL, make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from lullwing.api.blueprints import register_blueprints
+from lullwing.api.errors import register_error_handlers
+from lullwing.api.rate_limits import limiter
+from lullwing.context import attach_dependencies
+from lullwing.interfaces import Services
+from lullwing.models.base import db
+from lullwing.settings import Settings
+from lullwing.tasks.celery_app import create_celery_app
+
+MAX_BODY_BYTES = 16 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+def build_engine_url(database_url: str) -> URL:
+    """Select the psycopg driver for a standard `postgresql://` address."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_app(settings: Settings, services: Services) -> Flask:
+    app = Flask("lullwing", static_folder=None)
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}:limits"},
+        COMPRESS_ALGORITHM="gzip",
+    )
+    attach_dependencies(app, settings, services)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+
+    db.init_app(app)
+    limiter.init_app(app)
+    Compress(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    SocketIO(app, async_mode="threading")
+    app.extensions["celery"] = create_celery_app(app, settings)
+
+    register_blueprints(app)
+    register_error_handlers(app)
+    return app

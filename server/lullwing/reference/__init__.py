@@ -1,0 +1,1 @@
+"""Bundled reference data: airports and location names."""

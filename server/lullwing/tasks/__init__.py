@@ -1,0 +1,1 @@
+"""Celery tasks. Each takes ids, is idempotent, and commits its own transaction."""

@@ -1,0 +1,1 @@
+"""The production weather source, computed from GFS model files and observation feeds."""
