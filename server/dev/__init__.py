@@ -1,0 +1,1 @@
+"""Development entry points and fakes. The `lullwing` package never imports them."""

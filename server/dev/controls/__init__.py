@@ -1,0 +1,1 @@
+"""HTTP endpoints under `/dev` that change the state of the fakes."""
