@@ -1,5 +1,6 @@
 """The input of a forecast: airports, times and flight level."""
 
+import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
@@ -19,6 +20,12 @@ MAX_TAXI_SHARE = 1 / 3
 # Pairs of an exclusive upper distance in kilometers and the flight level used below it.
 CRUISE_FL_BY_DISTANCE = ((300, 200), (700, 300), (3000, 350))
 LONG_HAUL_CRUISE_FL = 370
+
+# A timetable's block time: taxi, climb and approach, plus the distance at a typical speed.
+BLOCK_OVERHEAD_MINUTES = 48
+BLOCK_SPEED_KMH = 850
+MID_LATITUDE_WESTERLY_KMH = 70
+BLOCK_ROUNDING_MINUTES = 5
 
 
 @dataclass(frozen=True)
@@ -71,6 +78,17 @@ def estimate_cruise_fl(distance_km: float) -> int:
         if distance_km < max_distance_km:
             return cruise_fl
     return LONG_HAUL_CRUISE_FL
+
+
+def estimate_block_minutes(origin: Airport, destination: Airport) -> int:
+    """Return a typical scheduled block time. Prevailing westerlies shorten eastbound flights."""
+    mean_lat_rad = math.radians((origin.lat + destination.lat) / 2)
+    eastward_deg = ((destination.lon - origin.lon + 180) % 360 - 180) * math.cos(mean_lat_rad)
+    course_rad = math.atan2(eastward_deg, destination.lat - origin.lat)
+    westerly_kmh = MID_LATITUDE_WESTERLY_KMH * abs(math.sin(2 * mean_lat_rad))
+    speed_kmh = BLOCK_SPEED_KMH + westerly_kmh * math.sin(course_rad)
+    minutes = BLOCK_OVERHEAD_MINUTES + compute_distance_km(origin, destination) / speed_kmh * 60
+    return min(round(minutes / BLOCK_ROUNDING_MINUTES) * BLOCK_ROUNDING_MINUTES, MAX_BLOCK_MINUTES)
 
 
 def validate_route(origin: Airport, destination: Airport) -> None:
