@@ -10,6 +10,27 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "advisory_areas",
+        sa.Column("area_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("valid_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("area", postgresql.JSONB(), nullable=False),
+        sa.PrimaryKeyConstraint("area_index", name=op.f("pk_advisory_areas")),
+    )
+    op.create_table(
+        "observation_feeds",
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("newest_record_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("file_name", name=op.f("pk_observation_feeds")),
+    )
+    op.create_table(
+        "pilot_reports",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("observation", postgresql.JSONB(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pilot_reports")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -78,3 +99,6 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("pilot_reports")
+    op.drop_table("observation_feeds")
+    op.drop_table("advisory_areas")
