@@ -4,17 +4,20 @@ from flask import g, request
 
 from lullwing.context import get_current_time, get_settings
 from lullwing.domain.errors import ErrorCode, LullwingError
+from lullwing.models.base import db
 from lullwing.models.user import AuthSession, User
-from lullwing.services.sessions import authenticate_token
+from lullwing.services.sessions import authenticate_token, extend_session, is_extension_due
 
 
 def authenticate_request() -> None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise LullwingError(ErrorCode.UNAUTHORIZED, "Authorization header must hold a bearer token")
-    g.auth_session = authenticate_token(
-        authorization.token, get_settings().secret_key, get_current_time()
-    )
+    now = get_current_time()
+    g.auth_session = authenticate_token(authorization.token, get_settings().secret_key, now)
+    if is_extension_due(g.auth_session, now):
+        extend_session(g.auth_session, now)
+        db.session.commit()
 
 
 def get_current_session() -> AuthSession:

@@ -47,3 +47,4 @@ class VerifiedPurchase:
     source: EntitlementSource
     state: EntitlementState
     expires_at: datetime | None
+    """The end of a subscription's paid period, which is in the past during a grace period."""

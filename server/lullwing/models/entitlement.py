@@ -18,3 +18,5 @@ class Entitlement(Base):
     source: Mapped[EntitlementSource]
     state: Mapped[EntitlementState]
     expires_at: Mapped[datetime | None]
+    receipt: Mapped[str]
+    """Sent to the store again to detect a renewal or a refund."""

@@ -1,10 +1,20 @@
 """Sign-in, the account and its purchases."""
 
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import AfterValidator, Field
+
 from lullwing.domain.account_records import NotificationToggles, ProStatus, Units
+from lullwing.domain.credentials import normalize_code, normalize_email
 from lullwing.serialization import JsonModel
+
+MAX_PUSH_TOKEN_LENGTH = 4096
+# PostgreSQL cannot store NUL in a text column.
+STORABLE_TEXT_PATTERN = r"^[^\x00]+$"
+
+EmailAddress = Annotated[str, AfterValidator(normalize_email)]
 
 
 class Account(JsonModel):
@@ -25,7 +35,7 @@ class AccountChanges(JsonModel):
 
 
 class SignInCodeRequest(JsonModel):
-    email: str
+    email: EmailAddress
 
 
 class SignInCodeResult(JsonModel):
@@ -33,8 +43,8 @@ class SignInCodeResult(JsonModel):
 
 
 class SessionCreateRequest(JsonModel):
-    email: str
-    code: str
+    email: EmailAddress
+    code: Annotated[str, AfterValidator(normalize_code)]
     initial_settings: AccountChanges | None = None
     """Applied only when this sign-in creates the account."""
 
@@ -45,8 +55,8 @@ class SessionCreateResult(JsonModel):
 
 
 class SessionChanges(JsonModel):
-    push_token: str
+    push_token: str = Field(max_length=MAX_PUSH_TOKEN_LENGTH, pattern=STORABLE_TEXT_PATTERN)
 
 
 class PurchaseRequest(JsonModel):
-    receipt: str
+    receipt: str = Field(pattern=STORABLE_TEXT_PATTERN)
