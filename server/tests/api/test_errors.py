@@ -1,0 +1,65 @@
+import pytest
+from flask import Flask
+from sqlalchemy.exc import OperationalError
+
+from lullwing.api.errors import register_error_handlers
+from lullwing.app import MAX_BODY_BYTES
+from lullwing.domain.errors import ErrorCode, LullwingError
+from tests.support.accounts import get_error, post_code_request
+
+
+def get_exception_response(exception):
+    app = Flask(__name__)
+    register_error_handlers(app)
+
+    @app.get("/")
+    def raise_exception():
+        raise exception
+
+    return app.test_client().get("/")
+
+
+def test_unknown_route_is_a_json_error(guest_client):
+    assert get_error(guest_client.get("/unknown")) == (404, "notFound")
+
+
+def test_wrong_method_is_a_json_error(guest_client):
+    assert get_error(guest_client.put("/capabilities")) == (405, "invalidRequest")
+
+
+def test_oversized_body_is_a_json_error(guest_client):
+    response = post_code_request(guest_client, "a" * MAX_BODY_BYTES)
+
+    assert get_error(response) == (413, "payloadTooLarge")
+
+
+@pytest.mark.parametrize(
+    ("code", "expected_status"),
+    [
+        (ErrorCode.PRO_REQUIRED, 403),
+        (ErrorCode.FLIGHT_NOT_FOUND, 404),
+        (ErrorCode.SAME_AIRPORT, 422),
+        (ErrorCode.SOURCE_UNAVAILABLE, 503),
+    ],
+)
+def test_error_code_selects_the_status(code, expected_status):
+    assert get_error(get_exception_response(LullwingError(code, ""))) == (expected_status, code)
+
+
+def test_error_field_is_camel_case():
+    error = LullwingError(ErrorCode.CRUISE_FL_OUT_OF_RANGE, "out of range", "cruise_fl")
+
+    assert get_exception_response(error).json["field"] == "cruiseFl"
+
+
+def test_database_outage_is_service_unavailable():
+    error = OperationalError("SELECT 1", None, ConnectionRefusedError())
+
+    assert get_error(get_exception_response(error)) == (503, "serviceUnavailable")
+
+
+def test_unexpected_exception_text_is_absent_from_the_response():
+    response = get_exception_response(RuntimeError("private detail"))
+
+    assert get_error(response) == (500, "internalError")
+    assert "private detail" not in response.text
