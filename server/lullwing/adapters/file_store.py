@@ -1,6 +1,7 @@
 """Files addressed by key, in a local directory or an S3-compatible bucket."""
 
 import shutil
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from functools import cached_property
@@ -22,6 +23,7 @@ from lullwing.interfaces import SourceUnavailableError
 CONNECT_TIMEOUT_SECONDS = 1.5
 READ_TIMEOUT_SECONDS = 3.0
 MAX_ATTEMPT_COUNT = 2
+COPY_CHUNK_BYTES = 1024 * 1024
 MISSING_KEY_ERROR_CODES = {"404", "NoSuchKey"}
 
 
@@ -48,7 +50,8 @@ class FileStore(Protocol):
     def upload_file(self, source_path: Path, key: str) -> None:
         """Write `key` atomically: a reader never sees a partial file."""
 
-    def download_file(self, key: str, target_path: Path) -> None: ...
+    def download_file(self, key: str, target_path: Path) -> None:
+        """Create `target_path`, which can be a hard link and so must not be modified."""
 
     def delete_key(self, key: str) -> None:
         """Delete `key`, if it exists."""
@@ -86,7 +89,11 @@ class DirectoryStore:
 
     def download_file(self, key: str, target_path: Path) -> None:
         with translate_os_errors(key):
-            shutil.copyfile(self.directory / key, target_path)
+            target_path.unlink(missing_ok=True)
+            try:
+                target_path.hardlink_to(self.directory / key)
+            except OSError:
+                copy_file_in_chunks(self.directory / key, target_path)
 
     def delete_key(self, key: str) -> None:
         with translate_os_errors(key):
@@ -169,6 +176,14 @@ class BucketStore:
 
     def _locate_key(self, key: str) -> dict[str, str]:
         return {"Bucket": self._bucket, "Key": self._root_prefix + key}
+
+
+def copy_file_in_chunks(source_path: Path, target_path: Path) -> None:
+    with source_path.open("rb") as source_file, target_path.open("wb") as target_file:
+        while chunk := source_file.read(COPY_CHUNK_BYTES):
+            target_file.write(chunk)
+            # Under gevent, file I/O never yields to the requests of the same process.
+            time.sleep(0)
 
 
 @contextmanager

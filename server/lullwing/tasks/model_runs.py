@@ -1,0 +1,19 @@
+"""The check for a new model run."""
+
+from celery import shared_task
+from celery.signals import beat_init, worker_ready
+
+from lullwing.context import get_current_time, get_settings
+from lullwing.services.model_runs import update_model_run
+
+
+@shared_task
+def check_model_run() -> None:
+    update_model_run(get_settings(), get_current_time())
+
+
+@worker_ready.connect
+@beat_init.connect
+def enqueue_startup_check(**_signal_arguments: object) -> None:
+    """Spare a new deployment, or one whose worker was killed, the wait for the hourly check."""
+    check_model_run.delay()

@@ -1,0 +1,78 @@
+"""The three clear-air turbulence diagnostics. Each is 0 in calm air and never negative."""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+
+import numpy as np
+
+from lullwing.weather.atmosphere import (
+    DRY_AIR_GAS_CONSTANT_J_PER_KG_K,
+    DRY_AIR_HEAT_CAPACITY_J_PER_KG_K,
+    GRAVITY_M_PER_S2,
+)
+from lullwing.weather.derivatives import SphericalDerivatives, VerticalDerivative, WindGradient
+from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, Grid, compute_magnitude
+from lullwing.weather.model_step import UpperAir
+
+MIN_RICHARDSON_NUMBER = 0.1
+REFERENCE_PRESSURE_HPA = 1000
+POISSON_EXPONENT = DRY_AIR_GAS_CONSTANT_J_PER_KG_K / DRY_AIR_HEAT_CAPACITY_J_PER_KG_K
+# Added to a divisor so that 0 / 0 is 0.
+DIVISOR_EPSILON = 1e-30
+
+
+class Diagnostics(NamedTuple):
+    ellrod_index: Grid
+    inverse_richardson_number: Grid
+    frontogenesis: Grid
+
+
+def compute_diagnostics(upper_air: UpperAir) -> Iterator[Diagnostics]:
+    """Yield the diagnostics of one level at a time, which bounds the memory in use."""
+    horizontal = SphericalDerivatives(row_count=upper_air.height_m.shape[1])
+    eastward_ms, northward_ms = upper_air.eastward_wind_ms, upper_air.northward_wind_ms
+    theta_k = compute_potential_temperature_k(upper_air.temperature_k)
+    for index in range(len(PRESSURE_LEVELS_HPA)):
+        vertical = VerticalDerivative(upper_air.height_m, index)
+        shear = compute_magnitude(
+            vertical.differentiate(eastward_ms), vertical.differentiate(northward_ms)
+        )
+        stability = vertical.differentiate(theta_k) / theta_k[index] * GRAVITY_M_PER_S2
+        wind_gradient = horizontal.compute_wind_gradient(eastward_ms[index], northward_ms[index])
+        yield Diagnostics(
+            compute_ellrod_index(shear, wind_gradient),
+            compute_inverse_richardson_number(shear, stability),
+            compute_frontogenesis(
+                horizontal.differentiate_eastward(theta_k[index]),
+                horizontal.differentiate_northward(theta_k[index]),
+                wind_gradient,
+            ),
+        )
+
+
+def compute_potential_temperature_k(temperature_k: Grid) -> Grid:
+    pressure_hpa = np.array(PRESSURE_LEVELS_HPA, dtype=np.float32).reshape(-1, 1, 1)
+    return temperature_k * (REFERENCE_PRESSURE_HPA / pressure_hpa) ** POISSON_EXPONENT
+
+
+def compute_ellrod_index(shear: Grid, wind: WindGradient) -> Grid:
+    """Return TI1 (Ellrod and Knapp 1992): vertical shear times total deformation."""
+    return compute_magnitude(wind.du_dx - wind.dv_dy, wind.dv_dx + wind.du_dy) * shear
+
+
+def compute_inverse_richardson_number(shear: Grid, stability: Grid) -> Grid:
+    """Return 1 / max(Ri, 0.1). `stability` is the squared buoyancy frequency."""
+    squared_shear = shear * shear
+    min_stability = squared_shear * MIN_RICHARDSON_NUMBER + DIVISOR_EPSILON
+    return squared_shear / np.maximum(stability, min_stability)
+
+
+def compute_frontogenesis(dtheta_dx: Grid, dtheta_dy: Grid, wind: WindGradient) -> Grid:
+    """Return the absolute value of Petterssen's two-dimensional frontogenesis."""
+    x_squared, y_squared = dtheta_dx * dtheta_dx, dtheta_dy * dtheta_dy
+    forcing = (
+        (wind.dv_dx + wind.du_dy) * dtheta_dx * dtheta_dy
+        + x_squared * wind.du_dx
+        + y_squared * wind.dv_dy
+    )
+    return abs(forcing) / np.sqrt(x_squared + y_squared + DIVISOR_EPSILON)

@@ -1,0 +1,26 @@
+"""The global grid: rows from the North Pole to the South Pole, columns east from longitude 0."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+type Grid = NDArray[np.float32]
+"""Values by row and column, or by level, row and column."""
+
+type Mask = NDArray[np.bool_]
+
+PRESSURE_LEVELS_HPA = (925, 850, 700, 600, 500, 400, 350, 300, 250, 200, 150, 100)
+PA_PER_HPA = 100
+
+
+def compute_spacing_deg(row_count: int) -> float:
+    return 180 / (row_count - 1)
+
+
+def compute_row_latitudes(row_count: int) -> Grid:
+    """Return the latitudes in degrees, as a column that broadcasts over a grid."""
+    return np.linspace(90, -90, row_count, dtype=np.float32)[:, np.newaxis]
+
+
+def compute_magnitude(x_component: Grid, y_component: Grid) -> Grid:
+    """Equal to `np.hypot` for physical values, and several times faster."""
+    return np.sqrt(x_component * x_component + y_component * y_component)
