@@ -10,6 +10,7 @@ from lullwing.domain.intensity import Intensity
 STORM_REPORT_RADIUS_KM = 100.0
 STORM_ROUTING_RADIUS_KM = 20.0
 STORM_ON_ROUTE_RADIUS_KM = 5.0
+STORM_AT_AIRPORT_RADIUS_KM = 20.0
 
 
 class RouteSide(StrEnum):
