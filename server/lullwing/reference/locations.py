@@ -35,17 +35,17 @@ def describe_location(lat: float, lon: float) -> str:
     nearest_index = int(cosines.argmax())
     if cosines[nearest_index] >= math.cos(NEAR_CITY_RADIUS_KM / EARTH_RADIUS_KM):
         return f"near {names[nearest_index]}"
-    return describe_region(lat, lon)
+    return f"over {get_region_name(lat, lon)}"
 
 
-def describe_region(lat: float, lon: float) -> str:
-    """Name the sea, lake, state or country."""
-    return f"over {_load_name_grid('regions.npz').get_name(lat, lon)}"
+def get_region_name(lat: float, lon: float) -> str:
+    """Return the sea, lake, state or country. Every position has one."""
+    return _load_name_grid("regions.npz").get_name(lat, lon)
 
 
-def describe_mountain_range(lat: float, lon: float) -> str | None:
-    name = _load_name_grid("ranges.npz").get_name(lat, lon)
-    return f"over {name}" if name else None
+def get_range_name(lat: float, lon: float) -> str | None:
+    """Return the mountain range, if any."""
+    return _load_name_grid("ranges.npz").get_name(lat, lon) or None
 
 
 @cache
