@@ -4,7 +4,9 @@ import shapely
 from hypothesis import given
 from hypothesis import strategies as st
 
+from lullwing.weather.step_derivation import build_storm_fields
 from lullwing.weather.storm_cells import StormFields, detect_storm_cells
+from tests.support.model_runs import read_archived_step
 from tests.support.storms import KM_PER_DEGREE, build_path, build_step, find_storms
 
 STORM_VALUES = {
@@ -149,3 +151,9 @@ def test_outlines_enclose_exactly_the_convective_boxes(seed, density):
     enclosing_counts = shapely.contains_xy(polygons[:, None], *positions.T).sum(axis=0)
     assert enclosing_counts.tolist() == is_convective.astype(int).tolist()
     assert shapely.area(polygons).sum() == is_convective.sum()
+
+
+def test_archived_step_has_361_convective_points_in_140_cells(archived_data_directory):
+    detection = detect_storm_cells(build_storm_fields(read_archived_step(archived_data_directory)))
+
+    assert (detection.mask.sum(), len(detection.cells)) == (361, 140)
