@@ -9,7 +9,6 @@ from flask_limiter.util import get_remote_address
 
 CLIENT_CODE_REQUESTS_PER_HOUR = 60
 CLIENT_SIGN_IN_ATTEMPTS_PER_HOUR = 120
-EMAIL_CODES_PER_HOUR = 10
 EMAIL_CODES_PER_DAY = 20
 
 # While Redis is unreachable each process counts in memory, so requests are still served.
@@ -26,7 +25,7 @@ def limit_codes_sent_to(email_hash: str) -> AbstractContextManager[None]:
     # Flask-Limiter shares the key function between threads, so it must not be a closure.
     g.email_hash = email_hash
     return limiter.limit(
-        f"{EMAIL_CODES_PER_HOUR} per hour; {EMAIL_CODES_PER_DAY} per day",
+        f"{EMAIL_CODES_PER_DAY} per day",
         key_func=lambda: g.email_hash,
         deduct_when=lambda response: response.status_code == HTTPStatus.OK,
     )

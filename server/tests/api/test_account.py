@@ -1,10 +1,10 @@
 import pytest
 
+from lullwing.models.base import Base, db
 from lullwing.models.sign_in_code import SignInCode
 from tests.support.accounts import (
     EMAIL,
     count_rows,
-    dump_tables,
     get_error,
     post_receipt,
     receive_code,
@@ -12,6 +12,30 @@ from tests.support.accounts import (
 )
 
 TOGGLES = {"preflight": False, "reminder": True, "landed": False, "alert": True}
+LISTED_LEG = {"kind": "listed", "flightNumber": "UA523", "date": "2027-07-16"}
+MANUAL_LEG = {
+    "kind": "manual",
+    "schedule": {"date": "2027-07-16", "departureTime": "07:00", "arrivalTime": "15:30"},
+}
+
+
+def add_flights(client):
+    """Add a listed and a manual flight, and return their ids."""
+    responses = [
+        client.post("/flights", json={"leg": {"origin": "SFO", "destination": "JFK", **leg}})
+        for leg in (LISTED_LEG, MANUAL_LEG)
+    ]
+    return [response.json["detail"]["flight"]["id"] for response in responses]
+
+
+def find_tables_containing(app, identifiers):
+    with app.app_context():
+        return {
+            table.name
+            for table in Base.metadata.sorted_tables
+            for row in db.session.execute(table.select())
+            if any(identifier in repr(tuple(row)) for identifier in identifiers)
+        }
 
 
 def test_each_setting_changes_without_resetting_the_other(user_client):
@@ -52,15 +76,24 @@ def test_deletion_revokes_the_token_of_every_device(app, user_client):
 
 def test_deletion_leaves_no_row_of_the_user(app, user_client):
     post_receipt(user_client, "dev:lifetime:1")
-    identifiers = [EMAIL, str(user_client.user_id)]
+    identifiers = [EMAIL, str(user_client.user_id), *add_flights(user_client)]
+    populated_tables = find_tables_containing(app, identifiers)
 
-    def find_tables_with_user_data():
-        tables = dump_tables(app).items()
-        return {name for name, rows in tables if any(text in rows for text in identifiers)}
-
-    assert find_tables_with_user_data() >= {"users", "auth_sessions", "entitlements"}
     user_client.delete("/account")
-    assert find_tables_with_user_data() == set()
+
+    assert populated_tables >= {"users", "auth_sessions", "entitlements", "flights", "legs"}
+    assert find_tables_containing(app, identifiers) == set()
+
+
+def test_every_reference_to_a_user_or_a_flight_cascades():
+    delete_actions = {
+        foreign_key.ondelete
+        for table in Base.metadata.sorted_tables
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table.name in {"users", "flights"}
+    }
+
+    assert delete_actions == {"CASCADE"}
 
 
 def test_deletion_removes_an_unused_code(app, user_client):
@@ -71,20 +104,24 @@ def test_deletion_removes_an_unused_code(app, user_client):
     assert count_rows(app, SignInCode) == 0
 
 
-def test_deletion_leaves_other_accounts_unchanged(user_client, create_user_client):
-    expected = post_receipt(user_client, "dev:lifetime:1").json
+def test_deletion_keeps_the_flights_of_another_passenger(user_client, create_user_client):
+    other_client = create_user_client("grace@example.com")
+    add_flights(user_client)
+    add_flights(other_client)
+    expected = other_client.get("/flights").json
 
-    create_user_client("grace@example.com").delete("/account")
+    user_client.delete("/account")
 
-    assert user_client.get("/account").json == expected
+    assert other_client.get("/flights").json == expected
 
 
-def test_sign_in_immediately_after_deletion_creates_a_new_account(app):
+def test_sign_in_immediately_after_deletion_creates_an_empty_account(app):
     client = sign_in(app)
-    deleted_account = post_receipt(client, "dev:lifetime:1").json
+    add_flights(client)
+    post_receipt(client, "dev:lifetime:1")
     client.delete("/account")
 
-    account = sign_in(app).get("/account").json
+    new_client = sign_in(app)
 
-    assert account["id"] != deleted_account["id"]
-    assert account["proStatus"] == "none"
+    assert new_client.get("/flights").json["flights"] == []
+    assert new_client.get("/account").json["proStatus"] == "none"

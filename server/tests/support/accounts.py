@@ -6,7 +6,7 @@ from threading import Barrier
 from sqlalchemy import func, select
 
 from lullwing.context import get_services
-from lullwing.models.base import Base, db
+from lullwing.models.base import db
 
 EMAIL = "ada@example.com"
 
@@ -52,15 +52,6 @@ def get_error(response):
 def count_rows(app, model):
     with app.app_context():
         return db.session.scalar(select(func.count()).select_from(model))
-
-
-def dump_tables(app):
-    """Return the rows of every table as text, by table name."""
-    with app.app_context():
-        return {
-            table.name: repr([tuple(row) for row in db.session.execute(table.select())])
-            for table in Base.metadata.sorted_tables
-        }
 
 
 def map_concurrently(function, arguments):
