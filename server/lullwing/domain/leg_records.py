@@ -74,6 +74,9 @@ class Aircraft:
     livery: str | None
     """The IATA code of the airline whose colors the aircraft carries."""
 
+    def compute_age_years(self, now: datetime) -> int | None:
+        return None if self.first_flight_year is None else max(0, now.year - self.first_flight_year)
+
 
 @dataclass(frozen=True)
 class StatusReport:

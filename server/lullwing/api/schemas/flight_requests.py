@@ -1,23 +1,36 @@
 """Requests that add, change and merge flights."""
 
 import datetime as dt
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
+from lullwing.api.schemas.device_flights import DeviceFlightDetail
 from lullwing.api.schemas.flights import FlightDetail
+from lullwing.api.schemas.search import SearchText
 from lullwing.serialization import JsonModel
 
 MAX_MERGE_FLIGHT_COUNT = 500
+MAX_MERGE_BODY_BYTES = 32 * 1024 * 1024
+MAX_GUEST_REFRESH_BODY_BYTES = 1024 * 1024
+
+
+def _validate_local_time(value: dt.time) -> dt.time:
+    if value.tzinfo is not None:
+        raise ValueError(f"time must be local to its airport, without a UTC offset, got {value}")
+    return value.replace(second=0, microsecond=0)
+
+
+LocalTime = Annotated[dt.time, AfterValidator(_validate_local_time)]
 
 
 class ManualSchedule(JsonModel):
     """Gate times, each local to its airport."""
 
     date: dt.date
-    departure_time: dt.time
-    arrival_time: dt.time
+    departure_time: LocalTime
+    arrival_time: LocalTime
     arrival_date: dt.date | None = None
     """When absent, the date that puts the block time nearest to the estimate for the route."""
     cruise_fl: int | None = None
@@ -25,21 +38,21 @@ class ManualSchedule(JsonModel):
 
 class ManualLegInput(JsonModel):
     kind: Literal["manual"]
-    origin: str
+    origin: SearchText
     """An IATA or ICAO code."""
-    destination: str
+    destination: SearchText
     schedule: ManualSchedule
-    flight_number: str | None = None
+    flight_number: SearchText | None = None
 
 
 class ListedLegInput(JsonModel):
     """A leg that the search returned."""
 
     kind: Literal["listed"]
-    flight_number: str
+    flight_number: SearchText
     date: dt.date
-    origin: str
-    destination: str
+    origin: SearchText
+    destination: SearchText
 
 
 class FlightCreateRequest(JsonModel):
@@ -61,13 +74,13 @@ class FlightChanges(JsonModel):
 
 
 class GuestRefreshRequest(JsonModel):
-    detail: FlightDetail
+    detail: DeviceFlightDetail
     """The copy on the device. The server stores nothing about a guest."""
     changes: FlightChanges | None = None
 
 
 class MergeRequest(JsonModel):
-    details: list[FlightDetail] = Field(max_length=MAX_MERGE_FLIGHT_COUNT)
+    details: list[DeviceFlightDetail] = Field(max_length=MAX_MERGE_FLIGHT_COUNT)
 
 
 class MergeResult(JsonModel):

@@ -68,6 +68,10 @@ class FlightSummary(JsonModel):
     share_token: str | None
     last_refreshed_at: dt.datetime
     """The time of the last successful status reply, or of the last manual edit."""
+    status_reported_at: dt.datetime | None = None
+    """The source's own time for its latest report. Null when there has been none."""
+    marked_landed_at: dt.datetime | None = None
+    """Set when the status is `landed` because the user marked it."""
 
 
 class FlightList(JsonModel):
@@ -75,7 +79,10 @@ class FlightList(JsonModel):
 
 
 class TimelineEvent(JsonModel):
-    """A status change. Values are ISO 8601 times for `delay`, and IATA codes for `divert`."""
+    """A status change. Values are ISO 8601 times for `delay`, and IATA codes for `divert`.
+
+    The `newValue` of a `divert` is empty when the airport is not known yet.
+    """
 
     id: int
     at: dt.datetime

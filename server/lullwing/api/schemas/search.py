@@ -1,6 +1,7 @@
 """Airport and leg search."""
 
 import datetime as dt
+from typing import Annotated
 
 from pydantic import Field
 
@@ -9,9 +10,11 @@ from lullwing.serialization import JsonModel
 
 MAX_SEARCH_TEXT_LENGTH = 100
 
+SearchText = Annotated[str, Field(max_length=MAX_SEARCH_TEXT_LENGTH)]
+
 
 class AirportSearchQuery(JsonModel):
-    text: str = Field(max_length=MAX_SEARCH_TEXT_LENGTH)
+    text: SearchText
 
 
 class AirportList(JsonModel):
@@ -22,9 +25,9 @@ class LegSearchQuery(JsonModel):
     """Either `flightNumber`, or both `origin` and `destination`."""
 
     date: dt.date
-    flight_number: str | None = None
-    origin: str | None = None
-    destination: str | None = None
+    flight_number: SearchText | None = None
+    origin: SearchText | None = None
+    destination: SearchText | None = None
 
 
 class LegOption(JsonModel):
@@ -46,8 +49,8 @@ class LegList(JsonModel):
 
 
 class RouteQuery(JsonModel):
-    origin: str
-    destination: str
+    origin: SearchText
+    destination: SearchText
 
 
 class RouteEstimate(JsonModel):

@@ -1,0 +1,114 @@
+"""The flights of the signed-in user.
+
+A source call can take seconds, so a view commits before it, and holds no connection or lock.
+"""
+
+from datetime import datetime
+from uuid import UUID
+
+from flask import Blueprint
+
+from lullwing.api.authentication import get_current_user
+from lullwing.api.endpoint import Access, define_endpoint
+from lullwing.api.flight_inputs import apply_flight_changes, build_requested_leg
+from lullwing.api.flight_presenter import build_flight_detail, build_flight_summary
+from lullwing.api.flight_restorer import restore_flight
+from lullwing.api.schemas.flight_requests import (
+    MAX_MERGE_BODY_BYTES,
+    FlightChanges,
+    FlightCreateRequest,
+    FlightCreateResult,
+    MergeRequest,
+    MergeResult,
+)
+from lullwing.api.schemas.flights import FlightDetail, FlightList
+from lullwing.context import get_current_time
+from lullwing.models.base import db
+from lullwing.models.flight import Flight
+from lullwing.services.entitlements import has_pro_access
+from lullwing.services.flights import (
+    add_flight,
+    load_flight,
+    load_flights,
+    lock_user_flights,
+    soft_delete_flight,
+)
+from lullwing.services.leg_weather import compute_weather
+from lullwing.services.merge import confirm_active_legs, merge_guest_flights
+from lullwing.services.stored_forecasts import store_weather
+
+blueprint = Blueprint("flights", __name__)
+
+
+@blueprint.get("/flights")
+@define_endpoint(Access.TOKEN)
+def list_flights() -> FlightList:
+    """List upcoming and past flights."""
+    now = get_current_time()
+    flights = load_flights(get_current_user().id)
+    return FlightList(flights=[build_flight_summary(flight, now) for flight in flights])
+
+
+@blueprint.post("/flights")
+@define_endpoint(Access.TOKEN)
+def create_flight(body: FlightCreateRequest) -> FlightCreateResult:
+    """Track a leg."""
+    now = get_current_time()
+    db.session.commit()
+    leg = build_requested_leg(body.leg, now, include_pro_data=True)
+    flight, is_new = add_flight(get_current_user().id, leg, now)
+    db.session.commit()
+    return FlightCreateResult(detail=_build_user_detail(flight, now), is_new=is_new)
+
+
+@blueprint.post("/flights/merge")
+@define_endpoint(Access.TOKEN, max_body_bytes=MAX_MERGE_BODY_BYTES)
+def merge_flights(body: MergeRequest) -> MergeResult:
+    """Move guest flights into the account."""
+    now = get_current_time()
+    db.session.commit()
+    details_by_id = {detail.flight.id: detail for detail in body.details}
+    guest_flights = [restore_flight(detail, now) for detail in details_by_id.values()]
+    confirmed_legs = confirm_active_legs(guest_flights, now)
+    flight_ids = merge_guest_flights(get_current_user().id, guest_flights, confirmed_legs, now)
+    db.session.commit()
+    return MergeResult(flight_ids=flight_ids)
+
+
+@blueprint.get("/flights/<uuid:flight_id>")
+@define_endpoint(Access.TOKEN)
+def get_flight(flight_id: UUID) -> FlightDetail:
+    """Read a flight with its forecast."""
+    return _build_user_detail(load_flight(get_current_user().id, flight_id), get_current_time())
+
+
+@blueprint.patch("/flights/<uuid:flight_id>")
+@define_endpoint(Access.TOKEN)
+def update_flight(flight_id: UUID, body: FlightChanges) -> FlightDetail:
+    """Change a flight."""
+    now = get_current_time()
+    flight = _lock_flight(flight_id)
+    apply_flight_changes(flight, body, now)
+    db.session.commit()
+    if body.schedule:
+        store_weather(flight.leg_id, compute_weather(flight.leg, now), now)
+        db.session.commit()
+    return _build_user_detail(flight, now)
+
+
+@blueprint.delete("/flights/<uuid:flight_id>")
+@define_endpoint(Access.TOKEN)
+def delete_flight(flight_id: UUID) -> None:
+    """Delete a flight and revoke its share link."""
+    soft_delete_flight(_lock_flight(flight_id), get_current_time())
+    db.session.commit()
+
+
+def _lock_flight(flight_id: UUID) -> Flight:
+    user_id = get_current_user().id
+    lock_user_flights(user_id)
+    return load_flight(user_id, flight_id)
+
+
+def _build_user_detail(flight: Flight, now: datetime) -> FlightDetail:
+    return build_flight_detail(flight, now, is_pro=has_pro_access(get_current_user(), now))

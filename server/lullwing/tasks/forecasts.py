@@ -1,0 +1,48 @@
+"""Tasks that keep the stored forecasts up to date."""
+
+import logging
+from itertools import batched
+from uuid import UUID
+
+from celery import shared_task
+
+from lullwing.context import get_current_time
+from lullwing.models.base import db
+from lullwing.services.leg_store import load_legs
+from lullwing.services.leg_weather import compute_weather
+from lullwing.services.stored_forecasts import (
+    REBUILD_CLAIM_SECONDS,
+    claim_due_rebuilds,
+    find_latest_run_time,
+    store_weather,
+)
+
+logger = logging.getLogger(__name__)
+
+REBUILD_BATCH_SIZE = 50
+
+
+@shared_task
+def enqueue_due_rebuilds() -> None:
+    leg_ids = claim_due_rebuilds(find_latest_run_time(), get_current_time())
+    db.session.commit()
+    for batch in batched(leg_ids, REBUILD_BATCH_SIZE):
+        # The task expires with its claim, so the queue never holds two live tasks for one leg.
+        rebuild_forecasts.apply_async([batch], expires=REBUILD_CLAIM_SECONDS)
+
+
+@shared_task
+def rebuild_forecasts(leg_ids: list[UUID]) -> None:
+    legs = load_legs(leg_ids)
+    # No transaction stays open during the source calls.
+    db.session.commit()
+    for leg in legs:
+        now = get_current_time()
+        try:
+            weather = compute_weather(leg, now)
+        except Exception:
+            # The rest of the batch goes on. This leg is due again when its claim expires.
+            logger.exception("Weather update of leg %s raised", leg.id)
+            continue
+        store_weather(leg.id, weather, now)
+        db.session.commit()

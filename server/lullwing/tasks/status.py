@@ -1,0 +1,36 @@
+"""Tasks that poll the status of tracked legs."""
+
+from itertools import batched
+from uuid import UUID
+
+from celery import shared_task
+
+from lullwing.context import get_current_time
+from lullwing.models.base import db
+from lullwing.services.leg_store import load_legs
+from lullwing.services.status_polls import (
+    POLL_CLAIM_SECONDS,
+    claim_due_polls,
+    fetch_statuses,
+    record_status,
+)
+
+POLL_BATCH_SIZE = 25
+
+
+@shared_task
+def enqueue_due_polls() -> None:
+    leg_ids = claim_due_polls(get_current_time())
+    db.session.commit()
+    for batch in batched(leg_ids, POLL_BATCH_SIZE):
+        poll_legs.apply_async([batch], expires=POLL_CLAIM_SECONDS)
+
+
+@shared_task
+def poll_legs(leg_ids: list[UUID]) -> None:
+    legs = load_legs(leg_ids)
+    # No transaction stays open during the source calls.
+    db.session.commit()
+    for leg_id, reply in fetch_statuses(legs, get_current_time()):
+        record_status(leg_id, reply, get_current_time())
+        db.session.commit()
