@@ -43,4 +43,10 @@ def apply_flight_changes(flight: Flight, changes: FlightChanges, now: datetime) 
 
 
 def _convert_schedule(schedule: ManualSchedule) -> LocalSchedule:
-    return LocalSchedule(**schedule.model_dump(by_alias=False))
+    return LocalSchedule(
+        schedule.date,
+        schedule.departure_time,
+        schedule.arrival_time,
+        schedule.arrival_date,
+        schedule.cruise_fl,
+    )

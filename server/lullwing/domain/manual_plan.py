@@ -19,7 +19,7 @@ def build_manual_plan(origin: Airport, destination: Airport, schedule: LocalSche
     """Resolve and validate `schedule`. An error names one of its fields, or `destination`."""
     validate_route(origin, destination)
     departure_at = resolve_local_time(
-        datetime.combine(schedule.date, schedule.departure_time), origin, "departure_time"
+        datetime.combine(schedule.departure_date, schedule.departure_time), origin, "departure_time"
     )
     estimated_arrival_at = departure_at + timedelta(
         minutes=estimate_block_minutes(origin, destination)

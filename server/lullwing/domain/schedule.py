@@ -21,7 +21,7 @@ MAX_YEAR = 2199
 class LocalSchedule:
     """Gate times, each local to its airport."""
 
-    date: date
+    departure_date: date
     departure_time: time
     arrival_time: time
     arrival_date: date | None = None

@@ -64,9 +64,9 @@ def build_manual_leg(
     now: datetime,
 ) -> Leg:
     """Return an unsaved leg from the user's input, with its forecast."""
-    validate_departure_date(schedule.date, now)
+    validate_departure_date(schedule.departure_date, now)
     plan = build_manual_plan(origin, destination, schedule)
-    leg = build_leg(flight_number, schedule.date, plan, now)
+    leg = build_leg(flight_number, schedule.departure_date, plan, now)
     refresh_weather(leg, now)
     return leg
 
@@ -79,14 +79,14 @@ def edit_schedule(leg: Leg, schedule: LocalSchedule, now: datetime) -> None:
             "schedule can be changed only on a manually entered flight",
             field="schedule",
         )
-    has_new_date = schedule.date != leg.departure_date
+    has_new_date = schedule.departure_date != leg.departure_date
     if has_new_date:
-        validate_departure_date(schedule.date, now)
+        validate_departure_date(schedule.departure_date, now)
     plan = build_manual_plan(leg.origin, leg.destination, schedule)
     if has_new_date:
         set_forecast(leg, None)
         leg.arrival_outlook = None
-    leg.departure_date = schedule.date
+    leg.departure_date = schedule.departure_date
     leg.sched_dep = plan.departure_at
     leg.sched_arr = plan.arrival_at
     leg.state = replace(leg.state, filed_cruise_fl=plan.filed_cruise_fl)

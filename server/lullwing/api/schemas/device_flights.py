@@ -1,5 +1,6 @@
 """Validation of a `FlightDetail` that comes back from a device, which is untrusted."""
 
+import math
 import re
 from functools import cache
 from itertools import pairwise
@@ -15,7 +16,10 @@ from lullwing.domain.errors import LullwingError
 from lullwing.domain.flight_number import parse_flight_number
 from lullwing.domain.flight_plan import MAX_BLOCK_MINUTES, FlightPlan, validate_flight_plan
 from lullwing.domain.forecast import Forecast
+from lullwing.domain.forecast_overview import list_periods
+from lullwing.domain.geodesy import compute_distance_km
 from lullwing.domain.leg_records import FlightNumber
+from lullwing.domain.path import SAMPLE_SPACING_KM
 
 AIRPORT_CODE_PATTERN = re.compile(r"[A-Z0-9-]{3,8}")
 MAX_ELEVATION_FT = 20_000
@@ -52,7 +56,8 @@ def _validate_detail(detail: FlightDetail) -> FlightDetail:
     except LullwingError as error:
         raise ValueError(str(error)) from error
     if detail.forecast:
-        _validate_forecast(detail.forecast)
+        _validate_profile(detail.forecast)
+        _validate_periods(detail.forecast)
     return detail
 
 
@@ -68,23 +73,25 @@ def _validate_airport(airport: Airport) -> None:
         )
 
 
-def _validate_forecast(forecast: Forecast) -> None:
+def _validate_profile(forecast: Forecast) -> None:
+    distance_km = compute_distance_km(forecast.origin, forecast.destination)
+    sample_count = math.ceil(distance_km / SAMPLE_SPACING_KM) + 1
+    profile = forecast.profile
+    if {len(profile.at_min), len(profile.altitude_ft), len(profile.terrain_ft)} != {sample_count}:
+        raise ValueError(f"profile must have {sample_count} samples for {distance_km:.0f} km")
+    if profile.at_min != sorted(profile.at_min):
+        raise ValueError("profile.at_min must be in ascending order")
+
+
+def _validate_periods(forecast: Forecast) -> None:
     if not 0 < forecast.airborne_minutes <= MAX_BLOCK_MINUTES:
         raise ValueError(
             f"airborne_minutes must be between 1 and {MAX_BLOCK_MINUTES}, "
             f"got {forecast.airborne_minutes}"
         )
-    profile = forecast.profile
-    if not 2 <= len(profile.at_min) == len(profile.altitude_ft) == len(profile.terrain_ft):
-        raise ValueError("profile must hold lists of one length, with at least 2 samples")
-    if any(earlier > later for earlier, later in pairwise(profile.at_min)):
-        raise ValueError("profile.at_min must be in ascending order")
-    periods = sorted(
-        [(segment.start_min, segment.end_min) for segment in forecast.segments]
-        + [(gap.start_min, gap.end_min) for gap in forecast.coverage_gaps]
-    )
-    edges = [0, *(end_min for _, end_min in periods)]
-    if periods != list(pairwise(sorted(edges))) or edges[-1] != forecast.airborne_minutes:
+    periods = [(period.start_min, period.end_min) for period in list_periods(forecast)]
+    edges = sorted({0, *(end_min for _, end_min in periods)})
+    if periods != list(pairwise(edges)) or edges[-1] != forecast.airborne_minutes:
         raise ValueError("segments and coverage_gaps must cover airborne_minutes exactly once")
 
 
