@@ -1,0 +1,17 @@
+export type ArticleId =
+  | 'turbulence'
+  | 'intensities'
+  | 'fallingFeeling'
+  | 'wingFlex'
+  | 'jetStreams'
+  | 'mountains'
+  | 'warmAir'
+  | 'stormAvoidance'
+  | 'lightning'
+  | 'engines'
+  | 'sounds'
+  | 'seatBeltSign'
+  | 'circling'
+  | 'aircraftAge'
+  | 'fearInTheBody'
+  | 'forecastMethod';

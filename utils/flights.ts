@@ -1,0 +1,27 @@
+import type {Airport, FlightSummary} from 'types/generated/api';
+
+/** "UA 523", or null for a flight entered without a number. */
+export function formatFlightNumber(
+  flight: Pick<FlightSummary, 'airlineCode' | 'number'>,
+): string | null {
+  return flight.airlineCode && flight.number ? `${flight.airlineCode} ${flight.number}` : null;
+}
+
+export function getArrivalAirport(flight: FlightSummary): Airport {
+  return flight.divertedTo ?? flight.destination;
+}
+
+/** True while the flight belongs on the Flights list. */
+export function isFlightListed(flight: FlightSummary, nowMs: number): boolean {
+  return nowMs < Date.parse(flight.listedUntil);
+}
+
+export function isSameLeg(first: FlightSummary, second: FlightSummary): boolean {
+  return (
+    first.airlineCode === second.airlineCode &&
+    first.number === second.number &&
+    first.date === second.date &&
+    first.originIcao === second.originIcao &&
+    first.destIcao === second.destIcao
+  );
+}
