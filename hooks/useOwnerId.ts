@@ -1,0 +1,6 @@
+import type {OwnerId} from 'network/queryKeys';
+import {useSessionStore} from 'stores/sessionStore';
+
+export function useOwnerId(): OwnerId {
+  return useSessionStore(session => session.account?.id ?? null);
+}

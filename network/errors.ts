@@ -1,0 +1,30 @@
+import {ERROR_TEXT, OFFLINE_TEXT} from 'content/errorText';
+import type {ErrorCode, ErrorResponse} from 'types/generated/api';
+
+/** The server answered with an error. */
+export class ServerError extends Error {
+  readonly code: ErrorCode;
+  readonly field: string | null;
+
+  constructor({code, message, field}: ErrorResponse) {
+    super(message);
+    this.code = code;
+    this.field = field;
+  }
+}
+
+/** No answer arrived: the device is offline or the request timed out. */
+export class ConnectionError extends Error {}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ServerError && error.code === code;
+}
+
+/** The traveler's wording for any error. */
+export function getErrorText(error: unknown): string {
+  if (error instanceof ConnectionError) {
+    return OFFLINE_TEXT;
+  }
+  const isKnownCode = error instanceof ServerError && error.code in ERROR_TEXT;
+  return ERROR_TEXT[isKnownCode ? error.code : 'internalError'];
+}

@@ -1,0 +1,4 @@
+export interface Billing {
+  placeholder?: true;
+}
+export const disconnectedBilling: Billing = {};

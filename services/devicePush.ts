@@ -1,0 +1,4 @@
+import type {Push} from 'services/push';
+export function createDevicePush(): Push {
+  return {};
+}

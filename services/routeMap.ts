@@ -1,0 +1,3 @@
+export interface RouteMapProps {
+  placeholder?: true;
+}

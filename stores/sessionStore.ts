@@ -1,0 +1,19 @@
+import {createPersistedStore} from 'stores/createPersistedStore';
+import {STORAGE_KEYS} from 'stores/storageKeys';
+import type {Account} from 'types/generated/api';
+import {z} from 'zod';
+
+const accountSchema = z.custom<Account>(
+  value => z.object({id: z.string(), email: z.string()}).safeParse(value).success,
+);
+
+export const useSessionStore = createPersistedStore(
+  STORAGE_KEYS.session,
+  z.object({
+    hasSeenWelcome: z.boolean().catch(false),
+    /** Null for a guest. */
+    account: accountSchema.nullable().catch(null),
+    /** The server refused the token. Cached data stays until the user signs in again. */
+    isTokenExpired: z.boolean().catch(false),
+  }),
+);
