@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import type {FlightDetail} from 'types/generated/api';
+
+export function StatusTab(_props: {detail: FlightDetail}): ReactNode {
+  return null;
+}

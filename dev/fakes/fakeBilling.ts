@@ -1,0 +1,4 @@
+import type {Billing} from 'services/billing';
+export function createFakeBilling(): Billing {
+  return {};
+}

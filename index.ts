@@ -1,0 +1,9 @@
+import {createNativeServices} from 'nativeServices';
+import {registerApp} from 'registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+}
+
+registerApp(createNativeServices(apiUrl));
