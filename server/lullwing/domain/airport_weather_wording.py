@@ -80,7 +80,8 @@ def describe_airport_weather(
     time_text = _select_words(
         LOCAL_HOUR_SCALE, valid_at.astimezone(ZoneInfo(airport.time_zone)).hour
     )
-    wind_text = _describe_wind(wind_kmh, wind_from_deg)
+    gust_kmh = max(round(surface.gust_ms * KMH_PER_MS, 1), wind_kmh)
+    wind_text = _describe_wind(wind_kmh, gust_kmh, wind_from_deg)
     is_dry = surface.precipitation_mm_per_hour < MIN_PRECIPITATION_MM_PER_HOUR
     return AirportWeather(
         valid_at=valid_at,
@@ -93,7 +94,7 @@ def describe_airport_weather(
         temperature_c=round(surface.temperature_c, 1),
         wind_kmh=wind_kmh,
         wind_from_deg=wind_from_deg,
-        gust_kmh=max(round(surface.gust_ms * KMH_PER_MS, 1), wind_kmh),
+        gust_kmh=gust_kmh,
         visibility_km=round(surface.visibility_km, 1),
         precipitation_mm_per_hour=0.0 if is_dry else round(surface.precipitation_mm_per_hour, 1),
     )
@@ -127,11 +128,13 @@ def _describe_condition(condition: SkyCondition, precipitation_mm_per_hour: floa
     return TEXT_BY_CONDITION[condition]
 
 
-def _describe_wind(wind_kmh: float, wind_from_deg: int) -> str:
-    if wind_kmh < BREEZE_MIN_KMH:
-        return "hardly any wind"
+def _describe_wind(wind_kmh: float, gust_kmh: float, wind_from_deg: int) -> str:
     point_count = len(COMPASS_POINTS)
     direction = COMPASS_POINTS[round(wind_from_deg / 360 * point_count) % point_count]
+    if gust_kmh >= GUSTY_MIN_KMH and wind_kmh < STRONG_WIND_MIN_KMH:
+        return f"gusts from the {direction}"
+    if wind_kmh < BREEZE_MIN_KMH:
+        return "hardly any wind"
     return f"{_select_words(WIND_SCALE_KMH, wind_kmh)} from the {direction}"
 
 

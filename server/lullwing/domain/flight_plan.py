@@ -22,7 +22,7 @@ CRUISE_FL_BY_DISTANCE = ((300, 200), (700, 300), (3000, 350))
 LONG_HAUL_CRUISE_FL = 370
 
 # A timetable's block time: taxi, climb and approach, plus the distance at a typical speed.
-BLOCK_OVERHEAD_MINUTES = 50
+BLOCK_OVERHEAD_MINUTES = 48
 BLOCK_SPEED_KMH = 850
 MID_LATITUDE_WESTERLY_KMH = 70
 BLOCK_ROUNDING_MINUTES = 5

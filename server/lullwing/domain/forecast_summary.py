@@ -95,15 +95,25 @@ def _describe_bumps(segments: Sequence[Segment]) -> str | None:
 
 
 def _describe_strongest_patches(patches: Sequence[Sequence[Segment]]) -> str:
-    longest = max(max(patches, key=sum_minutes), key=lambda segment: sum_minutes([segment]))
-    location = convert_location_to_clause(longest.location_text)
+    longest_patch = max(patches, key=sum_minutes)
     duration = spell_duration(sum(map(sum_minutes, patches)))
-    opening = f"Expect about {duration} of {NOUN_BY_INTENSITY[longest.intensity]}"
+    opening = f"Expect about {duration} of {NOUN_BY_INTENSITY[longest_patch[0].intensity]}"
+    location = _describe_patch_location(longest_patch)
     if len(patches) == 1:
-        return f"{opening} {location}"
+        return f"{opening} {location}" if len(longest_patch) == 1 else f"{opening}, {location}"
     patch_count = spell_count(len(patches), "patch", "patches")
     comparison = "longer" if len(patches) == 2 else "longest"
     return f"{opening} in {patch_count}, the {comparison} one {location}"
+
+
+def _describe_patch_location(patch: Sequence[Segment]) -> str:
+    """Return the location of the longest segment, qualified when `patch` has others."""
+    longest = max(patch, key=lambda segment: sum_minutes([segment]))
+    location = convert_location_to_clause(longest.location_text)
+    if len(patch) == 1:
+        return location
+    is_majority = 2 * sum_minutes([longest]) > sum_minutes(patch)
+    return f"{'mostly' if is_majority else 'partly'} {location}"
 
 
 def _describe_light_patches(patches: Sequence[Sequence[Segment]]) -> str:

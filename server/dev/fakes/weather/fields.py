@@ -42,7 +42,8 @@ def compute_background_edr(model_run: ModelRun, points: SamplePoints) -> FloatAr
 
 
 def compute_thermal_edr(points: SamplePoints) -> FloatArray:
-    heating = np.maximum(_compute_diurnal_cycle(points), 0)
+    clear_share = 1 - convert_to_cloud_percent(compute_moisture(points)) / 100
+    heating = clear_share * np.maximum(_compute_diurnal_cycle(points), 0)
     height_share = np.exp(-((points.altitude_ft / THERMAL_DEPTH_FT) ** 2))
     return np.asarray(THERMAL_PEAK_EDR * heating * height_share)
 

@@ -70,9 +70,10 @@ def _compute_patch_share(patch: Patch, route: RouteOffsets) -> FloatArray:
     from_km = (patch.first_index - 0.5) * SAMPLE_SPACING_KM
     to_km = (patch.last_index + 0.5) * SAMPLE_SPACING_KM
     radius_km = min((to_km - from_km) / 2, MAX_PATCH_RADIUS_KM)
+    narrowing = 0.65 + 0.2 * np.sin(route.along_km / 130 + route.cross_km / 200)
     core_distance_km = compute_distance_to_range_km(
         route.along_km - 0.2 * route.cross_km,
-        0.6 * route.cross_km,
+        narrowing * route.cross_km,
         from_km + radius_km,
         to_km - radius_km,
     )
