@@ -16,14 +16,21 @@ export const HOUR_MS = 60 * MINUTE_MS;
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 const RELATIVE_DAY_NAMES: Record<number, string> = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
-/** "7:20 PM". */
+const timeFormatByZone = new Map<string, Intl.DateTimeFormat>();
+
+/** "7:20 PM". `formatInTimeZone` is an hour off for a time that the device's own zone skips. */
 export function formatAirportTime(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'h:mm a');
+  const timeFormat =
+    timeFormatByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {timeZone, hour: 'numeric', minute: '2-digit', hour12: true});
+  timeFormatByZone.set(timeZone, timeFormat);
+  // Some platforms put a narrow no-break space before "PM", which Lato lacks.
+  return timeFormat.format(new Date(instant)).replace(/\s/, ' ');
 }
 
 /** "Fri, 7:20 PM". */
 export function formatAirportWeekdayTime(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'EEE, h:mm a');
+  return `${formatInTimeZone(instant, timeZone, 'EEE')}, ${formatAirportTime(instant, timeZone)}`;
 }
 
 /** The time of a refresh, on the phone's clock: "8:20 AM", or "Jul 14, 8:20 AM" on another day. */

@@ -1,0 +1,48 @@
+import {SAMPLE_LEG, SAMPLE_TIME} from 'dev/sampleLegs';
+import {createApiClient} from 'network/apiClient';
+import {createGuestFlightRepository} from 'network/guestFlightRepository';
+import {writeGuestFlight} from 'stores/guestFlightStorage';
+import {createFlight, createFlightDetail} from 'test/factories/flights';
+import {createStubApi} from 'test/support/stubApi';
+
+async function createRepositoryWithFlight(routes, flight = createFlight()) {
+  await writeGuestFlight(createFlightDetail({flight}), 0);
+  const {url, fetch} = createStubApi(routes);
+  const api = createApiClient({apiUrl: url, fetch, tokenStorage: {readToken: async () => null}});
+  return createGuestFlightRepository(api, {getTime: () => Date.parse(SAMPLE_TIME)});
+}
+
+test('adding a stored leg again returns the existing flight', async () => {
+  const repository = await createRepositoryWithFlight({
+    'POST /guest/flights': createFlightDetail({flight: createFlight({id: 'flight-2'})}),
+  });
+
+  const result = await repository.addFlight({leg: SAMPLE_LEG});
+
+  expect(result).toMatchObject({isNew: false, detail: {flight: {id: 'flight-1'}}});
+});
+
+test('a running refresh does not restore a deleted flight', async () => {
+  const repository = await createRepositoryWithFlight({
+    'POST /guest/flights/refresh': createFlightDetail(),
+  });
+
+  await Promise.all([repository.loadFlight('flight-1'), repository.deleteFlight('flight-1')]);
+
+  expect(await repository.listFlights()).toEqual([]);
+});
+
+test('the notification choice is saved without the server', async () => {
+  const repository = await createRepositoryWithFlight({});
+
+  await repository.updateFlight('flight-1', {notifyEnabled: true});
+
+  expect(await repository.listFlights()).toMatchObject([{notifyEnabled: true}]);
+});
+
+test('a past flight loads without the server', async () => {
+  const flight = createFlight({listedUntil: '2027-07-01T00:00:00Z'});
+  const repository = await createRepositoryWithFlight({}, flight);
+
+  expect((await repository.loadFlight(flight.id)).flight).toEqual(flight);
+});
