@@ -3,7 +3,7 @@
 import logging
 import zlib
 from collections.abc import Iterator
-from contextlib import contextmanager, nullcontext
+from contextlib import contextmanager
 from datetime import datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -28,14 +28,12 @@ logger = logging.getLogger(__name__)
 
 
 def update_model_run(settings: WeatherSettings, now: datetime) -> None:
-    """Publish a newer run if there is one. Any fault is logged and keeps the previous run."""
+    """Publish a newer run if there is one. A fault keeps the previous run in use."""
     if settings.weather_input_url is None:
         return
-    with (
-        claim_scratch_directory(settings.weather_cache_directory / "ingest") as scratch_directory,
-        hold_ingest_lock() if scratch_directory else nullcontext(False) as has_lock,
-    ):
-        if scratch_directory is None or not has_lock:
+    ingest_directory = settings.weather_cache_directory / "ingest"
+    with claim_ingest(ingest_directory) as scratch_directory:
+        if scratch_directory is None:
             logger.info("another worker is checking for a model run")
             return
         try:
@@ -43,6 +41,17 @@ def update_model_run(settings: WeatherSettings, now: datetime) -> None:
             publish_newest_run(input_store, settings, now, scratch_directory)
         except SourceUnavailableError as error:
             logger.error("the model run check failed: %s", error)
+
+
+@contextmanager
+def claim_ingest(ingest_directory: Path) -> Iterator[Path | None]:
+    """Yield empty scratch space, or None while a worker on any machine is ingesting."""
+    with claim_scratch_directory(ingest_directory) as scratch_directory:
+        if scratch_directory is None:
+            yield None
+            return
+        with hold_ingest_lock() as has_lock:
+            yield scratch_directory if has_lock else None
 
 
 @contextmanager

@@ -1,16 +1,15 @@
 """Clear-air turbulence on the pressure levels: the jet stream and mountain wave causes."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 import numpy as np
 from scipy import ndimage
 
-from lullwing.weather.diagnostics import compute_diagnostics
+from lullwing.weather.diagnostics import Diagnostics, compute_diagnostics
 from lullwing.weather.edr_mapping import calibrate_to_edr, compute_fit_weights
 from lullwing.weather.global_grid import (
-    PA_PER_HPA,
-    PRESSURE_LEVELS_HPA,
+    LEVEL_PRESSURES_PA,
     Grid,
     Mask,
     compute_magnitude,
@@ -35,13 +34,18 @@ class ClearAirTurbulence:
 
 
 def compute_clear_air_turbulence(upper_air: UpperAir, ground: Ground) -> ClearAirTurbulence:
-    levels_pa = np.reshape(PRESSURE_LEVELS_HPA, (-1, 1, 1)) * PA_PER_HPA
-    is_above_ground = ground.pressure_pa >= levels_pa
+    return combine_diagnostics(compute_diagnostics(upper_air), upper_air, ground)
+
+
+def combine_diagnostics(
+    diagnostics_by_level: Iterable[Diagnostics], upper_air: UpperAir, ground: Ground
+) -> ClearAirTurbulence:
+    is_above_ground = ground.pressure_pa >= LEVEL_PRESSURES_PA
     is_mountain = find_mountains(ground.height_m)
-    forcing = compute_mountain_forcing(upper_air, ground)[is_mountain]
+    forcing = compute_mountain_forcing(upper_air, ground, is_mountain)
     edr = np.empty_like(upper_air.height_m)
     is_mountain_wave = np.zeros(edr.shape, dtype=bool)
-    for index, diagnostics in enumerate(compute_diagnostics(upper_air)):
+    for index, diagnostics in enumerate(diagnostics_by_level):
         weights = compute_fit_weights(is_above_ground[index])
         # Averaging narrows the distribution, and the second mapping restores its tail.
         edr[index] = calibrate_to_edr(compute_mean_edr(diagnostics, weights), weights)
@@ -71,14 +75,19 @@ def find_mountains(terrain_m: Grid) -> Mask:
     return (terrain_m > MIN_MOUNTAIN_HEIGHT_M) & (highest_m - lowest_m > MIN_MOUNTAIN_RELIEF_M)
 
 
-def compute_mountain_forcing(upper_air: UpperAir, ground: Ground) -> Grid:
-    """Return the strongest wind near the ground times the capped terrain height."""
-    wind_ms = compute_magnitude(ground.eastward_wind_ms, ground.northward_wind_ms)
-    layer_top_m = ground.height_m + LOW_LEVEL_WIND_DEPTH_M
-    for height_m, speed_ms in zip(upper_air.height_m, upper_air.wind_speed_ms, strict=True):
-        is_in_layer = (height_m >= ground.height_m) & (height_m <= layer_top_m)
-        np.maximum(wind_ms, speed_ms, out=wind_ms, where=is_in_layer)
-    return wind_ms * np.minimum(ground.height_m, MAX_MOUNTAIN_HEIGHT_M)
+def compute_mountain_forcing(upper_air: UpperAir, ground: Ground, is_mountain: Mask) -> Grid:
+    """Return, for each mountain point, the strongest low-level wind times the capped height."""
+    terrain_m = ground.height_m[is_mountain]
+    wind_ms = compute_magnitude(ground.eastward_wind_ms, ground.northward_wind_ms)[is_mountain]
+    for index, height_m in enumerate(upper_air.height_m):
+        height_above_ground_m = height_m[is_mountain] - terrain_m
+        is_low = (height_above_ground_m >= 0) & (height_above_ground_m <= LOW_LEVEL_WIND_DEPTH_M)
+        level_wind_ms = compute_magnitude(
+            upper_air.eastward_wind_ms[index][is_mountain],
+            upper_air.northward_wind_ms[index][is_mountain],
+        )
+        wind_ms = np.maximum(wind_ms, level_wind_ms * is_low)
+    return wind_ms * np.minimum(terrain_m, MAX_MOUNTAIN_HEIGHT_M)
 
 
 def fill_below_ground(levels: Grid | Mask, is_above_ground: Mask) -> None:

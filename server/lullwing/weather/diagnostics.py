@@ -11,11 +11,11 @@ from lullwing.weather.atmosphere import (
     GRAVITY_M_PER_S2,
 )
 from lullwing.weather.derivatives import SphericalDerivatives, VerticalDerivative, WindGradient
-from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, Grid, compute_magnitude
+from lullwing.weather.global_grid import LEVEL_PRESSURES_PA, Grid, compute_magnitude
 from lullwing.weather.model_step import UpperAir
 
 MIN_RICHARDSON_NUMBER = 0.1
-REFERENCE_PRESSURE_HPA = 1000
+REFERENCE_PRESSURE_PA = 100_000
 POISSON_EXPONENT = DRY_AIR_GAS_CONSTANT_J_PER_KG_K / DRY_AIR_HEAT_CAPACITY_J_PER_KG_K
 # Added to a divisor so that 0 / 0 is 0.
 DIVISOR_EPSILON = 1e-30
@@ -32,7 +32,7 @@ def compute_diagnostics(upper_air: UpperAir) -> Iterator[Diagnostics]:
     horizontal = SphericalDerivatives(row_count=upper_air.height_m.shape[1])
     eastward_ms, northward_ms = upper_air.eastward_wind_ms, upper_air.northward_wind_ms
     theta_k = compute_potential_temperature_k(upper_air.temperature_k)
-    for index in range(len(PRESSURE_LEVELS_HPA)):
+    for index in range(len(theta_k)):
         vertical = VerticalDerivative(upper_air.height_m, index)
         shear = compute_magnitude(
             vertical.differentiate(eastward_ms), vertical.differentiate(northward_ms)
@@ -51,8 +51,7 @@ def compute_diagnostics(upper_air: UpperAir) -> Iterator[Diagnostics]:
 
 
 def compute_potential_temperature_k(temperature_k: Grid) -> Grid:
-    pressure_hpa = np.array(PRESSURE_LEVELS_HPA, dtype=np.float32).reshape(-1, 1, 1)
-    return temperature_k * (REFERENCE_PRESSURE_HPA / pressure_hpa) ** POISSON_EXPONENT
+    return temperature_k * (REFERENCE_PRESSURE_PA / LEVEL_PRESSURES_PA) ** POISSON_EXPONENT
 
 
 def compute_ellrod_index(shear: Grid, wind: WindGradient) -> Grid:

@@ -13,6 +13,8 @@ LOG_EDR_STANDARD_DEVIATION = 0.602
 MAX_FIT_LATITUDE_DEG = 85.0
 # Keeps the rounding noise of a uniform diagnostic from being stretched into turbulence.
 MIN_LOG_STANDARD_DEVIATION = 0.01
+# Gives 0 a finite logarithm, which its weight of 0 then cancels.
+SMALLEST_FLOAT32 = np.finfo(np.float32).smallest_normal
 
 
 @dataclass(frozen=True)
@@ -32,12 +34,11 @@ def compute_fit_weights(is_above_ground: Mask) -> Grid:
 
 def fit_log_moments(diagnostic: Grid, weights: Grid) -> LogMoments | None:
     """Fit the positive values of `diagnostic`. Return None when none of them has any weight."""
-    is_positive = diagnostic > 0
-    weights = weights * is_positive
+    weights = weights * (diagnostic > 0)
     total_weight = float(weights.sum())
     if total_weight == 0:
         return None
-    log_values = np.log(np.where(is_positive, diagnostic, 1))
+    log_values = np.log(diagnostic + SMALLEST_FLOAT32)
     mean = float((log_values * weights).sum()) / total_weight
     variance = float(((log_values - mean) ** 2 * weights).sum()) / total_weight
     return LogMoments(mean, max(math.sqrt(variance), MIN_LOG_STANDARD_DEVIATION))

@@ -1,15 +1,19 @@
 """The global grid: rows from the North Pole to the South Pole, columns east from longitude 0."""
 
+from typing import Any
+
 import numpy as np
 from numpy.typing import NDArray
 
-type Grid = NDArray[np.float32]
-"""Values by row and column, or by level, row and column."""
+type Grid = NDArray[np.floating[Any]]
+"""float32 values by row and column, or by level, row and column."""
 
 type Mask = NDArray[np.bool_]
 
 PRESSURE_LEVELS_HPA = (925, 850, 700, 600, 500, 400, 350, 300, 250, 200, 150, 100)
 PA_PER_HPA = 100
+LEVEL_PRESSURES_PA = np.array(PRESSURE_LEVELS_HPA, dtype=np.float32).reshape(-1, 1, 1) * PA_PER_HPA
+"""Broadcasts over a grid with levels."""
 
 
 def compute_spacing_deg(row_count: int) -> float:

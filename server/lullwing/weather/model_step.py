@@ -1,12 +1,11 @@
 """The model fields that one step of a forecast is derived from."""
 
 from dataclasses import dataclass
-from functools import cached_property
 
 import numpy as np
 
 from lullwing.adapters.file_store import FileStore
-from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, Grid, compute_magnitude
+from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, Grid
 from lullwing.weather.grib_index import GribField
 from lullwing.weather.grib_reader import GribReader
 from lullwing.weather.model_keys import StepFile
@@ -20,10 +19,6 @@ class UpperAir:
     northward_wind_ms: Grid
     temperature_k: Grid
     height_m: Grid
-
-    @cached_property
-    def wind_speed_ms(self) -> Grid:
-        return compute_magnitude(self.eastward_wind_ms, self.northward_wind_ms)
 
 
 @dataclass(frozen=True, eq=False)

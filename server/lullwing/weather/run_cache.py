@@ -14,10 +14,10 @@ from lullwing.interfaces import SourceUnavailableError
 from lullwing.settings import WeatherSettings
 from lullwing.weather.derived_run import DerivedRun
 from lullwing.weather.run_store import (
-    RETAINED_RUN_COUNT,
     RunStore,
     format_run_name,
     parse_run_times,
+    select_obsolete_run_names,
 )
 from lullwing.weather.scratch_directory import claim_scratch_directory
 
@@ -56,24 +56,26 @@ class RunCache:
         """Copy the latest published run, unless another process of this machine is doing so."""
         run_at = self.run_store.find_latest_run_time()
         self._is_store_empty = run_at is None
-        if run_at is None:
+        if run_at in (None, max(self._list_local_run_times(), default=None)):
             return
         with claim_scratch_directory(self._directory) as scratch_directory:
-            if scratch_directory is None:
-                return
-            if run_at not in self._list_local_run_times():
-                self.run_store.download_run(run_at, scratch_directory)
-                # Opening the copy validates it before any other process can see it.
-                DerivedRun(scratch_directory)
-                scratch_directory.rename(self._directory / format_run_name(run_at))
-            self._prune_local_runs(latest_run_at=run_at)
+            # Before the claim, another process can have published and copied a newer run.
+            if scratch_directory and (run_at := self.run_store.find_latest_run_time()):
+                self._copy_run(run_at, scratch_directory)
+                self._prune_local_runs(latest_run_at=run_at)
+
+    def _copy_run(self, run_at: datetime, scratch_directory: Path) -> None:
+        if run_at not in self._list_local_run_times():
+            self.run_store.download_run(run_at, scratch_directory)
+            # Opening the copy validates it before any other process can see it.
+            DerivedRun(scratch_directory)
+            scratch_directory.rename(self._directory / format_run_name(run_at))
 
     def _prune_local_runs(self, latest_run_at: datetime) -> None:
         """Delete old runs, and newer ones that were withdrawn from the store."""
-        run_times = self._list_local_run_times()
-        retained_times = [run_at for run_at in run_times if run_at <= latest_run_at]
-        for run_at in set(run_times).difference(retained_times[-RETAINED_RUN_COUNT:]):
-            shutil.rmtree(self._directory / format_run_name(run_at))
+        run_times = [run_at for run_at in self._list_local_run_times() if run_at <= latest_run_at]
+        for name in select_obsolete_run_names(os.listdir(self._directory), run_times):
+            shutil.rmtree(self._directory / name)
 
     def _list_local_run_times(self) -> list[datetime]:
         return parse_run_times(os.listdir(self._directory)) if self._directory.is_dir() else []

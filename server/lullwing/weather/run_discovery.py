@@ -21,6 +21,7 @@ from lullwing.weather.model_keys import (
 
 CYCLE_INTERVAL_HOURS = 6
 LAST_CYCLE_HOUR = 18
+MAX_RUN_AGE_HOURS = 72
 MIN_STEP_INTERVAL_HOURS = 1
 
 logger = logging.getLogger(__name__)
@@ -68,11 +69,11 @@ def find_newest_run(input_directory: Path, template: str) -> InputRun:
 def find_complete_runs(
     store: FileStore, settings: WeatherSettings, now: datetime, newer_than: datetime | None
 ) -> Iterator[InputRun]:
-    """Yield the complete runs whose horizon has not passed, newest first.
+    """Yield the complete runs younger than `MAX_RUN_AGE_HOURS`, newest first.
 
     Each cycle is listed by its own prefix, because a public bucket holds years of runs.
     """
-    expired_run_at = now - timedelta(hours=settings.weather_horizon_hours)
+    expired_run_at = now - timedelta(hours=MAX_RUN_AGE_HOURS)
     run_at = datetime.combine(now.date(), time(LAST_CYCLE_HOUR), UTC)
     while run_at > max(expired_run_at, newer_than or expired_run_at):
         if input_run := find_complete_run(store, settings, run_at):

@@ -27,6 +27,12 @@ def parse_run_times(names: Iterable[str]) -> list[datetime]:
     )
 
 
+def select_obsolete_run_names(names: Iterable[str], run_times: list[datetime]) -> set[str]:
+    """Return the run names of any format among `names`, except the last of `run_times`."""
+    retained_names = map(format_run_name, run_times[-RETAINED_RUN_COUNT:])
+    return set(filter(RUN_NAME_PATTERN.fullmatch, names)).difference(retained_names)
+
+
 class RunStore:
     def __init__(self, store: FileStore) -> None:
         self._store = store
@@ -54,10 +60,9 @@ class RunStore:
 
     def prune_runs(self) -> None:
         """Delete old runs and interrupted uploads. No publication may be in progress."""
-        retained_names = set(map(format_run_name, self.list_run_times()[-RETAINED_RUN_COUNT:]))
-        keys = self._store.list_keys(RUN_NAME_PREFIX)
+        name_by_key = {key: key.partition("/")[0] for key in self._store.list_keys(RUN_NAME_PREFIX)}
+        obsolete_names = select_obsolete_run_names(name_by_key.values(), self.list_run_times())
         # Manifests go first, so that a partly deleted run never counts as published.
-        for key in sorted(keys, key=lambda key: not key.endswith(MANIFEST_NAME)):
-            run_name = key.partition("/")[0]
-            if RUN_NAME_PATTERN.fullmatch(run_name) and run_name not in retained_names:
+        for key in sorted(name_by_key, key=lambda key: not key.endswith(MANIFEST_NAME)):
+            if name_by_key[key] in obsolete_names:
                 self._store.delete_key(key)

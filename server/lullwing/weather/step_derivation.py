@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import reduce
 from typing import Any
 
 import numpy as np
@@ -10,7 +11,12 @@ from numpy.typing import NDArray
 from lullwing.domain.weather_records import StormCell
 from lullwing.weather.atmosphere import METERS_PER_FOOT
 from lullwing.weather.clear_air import compute_clear_air_turbulence
-from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, Mask, compute_spacing_deg
+from lullwing.weather.global_grid import (
+    PRESSURE_LEVELS_HPA,
+    Mask,
+    compute_magnitude,
+    compute_spacing_deg,
+)
 from lullwing.weather.model_step import ModelStep, UpperAir
 from lullwing.weather.run_format import QUANTIZATION_BY_FIELD, CodeArray, RunField
 from lullwing.weather.storm_cells import StormFields, detect_storm_cells
@@ -79,7 +85,8 @@ def derive_turbulence_fields(step: ModelStep, is_storm: Mask) -> FieldValues:
 
 
 def derive_wind_fields(upper_air: UpperAir) -> FieldValues:
-    yield RunField.MAX_WIND_ALOFT_MS, upper_air.wind_speed_ms.max(axis=0)
+    speeds_ms = map(compute_magnitude, upper_air.eastward_wind_ms, upper_air.northward_wind_ms)
+    yield RunField.MAX_WIND_ALOFT_MS, reduce(np.maximum, speeds_ms)
     spacing_deg = compute_spacing_deg(row_count=upper_air.height_m.shape[1])
     stride = max(round(WIND_SPACING_DEG / spacing_deg), 1)
     for field, wind_ms in [
