@@ -1,39 +1,55 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {DisclaimerFooter} from 'components/content/DisclaimerFooter';
 import {FlightTabPage} from 'components/flightDetail/FlightTabPage';
-import {RouteMapCard} from 'components/map/RouteMapCard';
-import {PilotReportSection} from 'components/pilotReports/PilotReportSection';
-import {StormSection} from 'components/storms/StormSection';
-import {StormSummaryCard} from 'components/storms/StormSummaryCard';
+import {ForecastSections} from 'components/forecast/ForecastSections';
+import {MissingForecast} from 'components/forecast/MissingForecast';
+import {InFlightView} from 'components/inFlight/InFlightView';
 import type {CollapsingHeader} from 'hooks/useCollapsingHeader';
 import type {CachedFlightDetail} from 'network/flightCache';
-import {type ReactNode, useRef} from 'react';
+import {memo, type ReactNode, useCallback, useRef} from 'react';
 import type {ScrollView} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+// The tab renders on every clock tick and request, which the charts and lists need not follow.
+const MemoizedForecastSections = memo(ForecastSections);
 
 interface TurbulenceTabProps {
   query: UseQueryResult<CachedFlightDetail>;
   header: CollapsingHeader;
+  isInFlight: boolean;
 }
 
-export function TurbulenceTab({query, header}: TurbulenceTabProps): ReactNode {
+export function TurbulenceTab({query, header, isInFlight}: TurbulenceTabProps): ReactNode {
   const pageRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const scrollPageTo = useCallback(
+    (y: number) => pageRef.current?.scrollTo({y, animated: !isMotionReduced}),
+    [isMotionReduced],
+  );
   return (
     <FlightTabPage
       ref={pageRef}
       query={query}
-      topInset={header.collapsibleHeight}
+      topInset={isInFlight ? 0 : header.collapsibleHeight}
       onScroll={header.onScroll}>
-      {({flight, forecast}) =>
-        forecast && (
-          <>
-            <StormSummaryCard forecast={forecast} onPress={() => pageRef.current?.scrollToEnd()} />
-            <RouteMapCard flight={flight} forecast={forecast} />
-            <StormSection flight={flight} forecast={forecast} />
-            <PilotReportSection flight={flight} forecast={forecast} />
-            <DisclaimerFooter />
-          </>
-        )
-      }
+      {({flight, forecast}) => (
+        <>
+          {isInFlight && <InFlightView flight={flight} forecast={forecast} />}
+          {forecast && flight.forecastState !== 'cancelled' ? (
+            <MemoizedForecastSections
+              flight={flight}
+              forecast={forecast}
+              isInFlight={isInFlight}
+              onScrollTo={scrollPageTo}
+            />
+          ) : (
+            <MissingForecast
+              flight={flight}
+              isRefreshing={query.isFetching}
+              onRefresh={() => void query.refetch({cancelRefetch: false})}
+            />
+          )}
+        </>
+      )}
     </FlightTabPage>
   );
 }

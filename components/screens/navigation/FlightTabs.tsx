@@ -8,6 +8,7 @@ import {FlightTabPage} from 'components/flightDetail/FlightTabPage';
 import {TurbulenceTab} from 'components/flightDetail/TurbulenceTab';
 import {StatusTab} from 'components/status/StatusTab';
 import {useCollapsingHeader} from 'hooks/useCollapsingHeader';
+import {useHasInFlightView} from 'hooks/useHasInFlightView';
 import type {CachedFlightDetail} from 'network/flightCache';
 import type {ReactNode} from 'react';
 import type {FlightTabParams, RootStackParams} from 'routes';
@@ -30,11 +31,12 @@ interface FlightTabsProps {
 
 export function FlightTabs({flight, query, params, onOpenMenu}: FlightTabsProps): ReactNode {
   const header = useCollapsingHeader();
+  const isInFlight = useHasInFlightView(flight);
   // A link can hold any text as `tab`, and the navigator throws on an unknown name.
   const initialTab = COMPACT_TABS.find(({name}) => name === params.tab)?.name ?? 'Turbulence';
 
   function renderHeader({state, navigation}: BottomTabBarProps): ReactNode {
-    const isCompact = state.routeNames[state.index] !== 'Turbulence';
+    const isCompact = isInFlight || state.routeNames[state.index] !== 'Turbulence';
     return (
       <FlightHeader flight={flight} header={header} isCompact={isCompact} onOpenMenu={onOpenMenu}>
         <FlightTabControl state={state} navigation={navigation} params={params} />
@@ -49,7 +51,7 @@ export function FlightTabs({flight, query, params, onOpenMenu}: FlightTabsProps)
       tabBar={renderHeader}
       screenOptions={{headerShown: false, tabBarPosition: 'top'}}>
       <Tabs.Screen name="Turbulence">
-        {() => <TurbulenceTab query={query} header={header} />}
+        {() => <TurbulenceTab query={query} header={header} isInFlight={isInFlight} />}
       </Tabs.Screen>
       {COMPACT_TABS.map(({name, Content}) => (
         <Tabs.Screen key={name} name={name}>

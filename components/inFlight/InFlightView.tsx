@@ -1,0 +1,49 @@
+import {NoticeBanner} from 'components/content/NoticeBanner';
+import {RowCard} from 'components/content/RowCard';
+import {CalmingActions} from 'components/inFlight/CalmingActions';
+import {InFlightCard} from 'components/inFlight/InFlightCard';
+import {TakeoffControls} from 'components/inFlight/TakeoffControls';
+import {ArticleRow} from 'components/learn/ArticleRow';
+import {useNow} from 'hooks/useNow';
+import {useTakeoff} from 'hooks/useTakeoff';
+import type {ReactNode} from 'react';
+import type {FlightSummary, Forecast} from 'types/generated/api';
+import {explainBumps, selectExplainers} from 'utils/bumpExplanation';
+import {locateOnTimeline} from 'utils/inFlightTimeline';
+
+interface InFlightViewProps {
+  flight: FlightSummary;
+  /** Without a forecast there is no timeline, and the calming actions remain. */
+  forecast: Forecast | null;
+}
+
+export function InFlightView({flight, forecast}: InFlightViewProps): ReactNode {
+  const takeoff = useTakeoff(flight);
+  const airborneMinutes = forecast?.airborneMinutes ?? flight.blockMinutes;
+  const position = locateOnTimeline(takeoff, airborneMinutes, useNow());
+  return (
+    <>
+      {flight.status === 'diverted' && (
+        <NoticeBanner
+          icon="git-branch-outline"
+          text={`This flight is now going to ${flight.divertedTo?.city ?? 'another airport'}, so the forecast may not match its path.`}
+        />
+      )}
+      {forecast && (
+        <InFlightCard
+          forecast={forecast}
+          position={position}
+          takeoff={takeoff}
+          timeZone={flight.origin.timeZone}>
+          <TakeoffControls flight={flight} takeoff={takeoff} />
+        </InFlightCard>
+      )}
+      <CalmingActions bumpExplanation={explainBumps(forecast, position.elapsedMinutes)} />
+      <RowCard>
+        {selectExplainers(forecast, position.elapsedMinutes).map(articleId => (
+          <ArticleRow key={articleId} articleId={articleId} />
+        ))}
+      </RowCard>
+    </>
+  );
+}
