@@ -21,3 +21,8 @@ export function createPersistedStore<State>(
     }),
   );
 }
+
+/** Returns every field of `store` to its default, in memory and in storage. */
+export async function resetStore<State>(store: PersistedStore<State>): Promise<void> {
+  await store.setState(store.getInitialState(), true);
+}

@@ -15,5 +15,9 @@ export const useSessionStore = createPersistedStore(
     account: accountSchema.nullable().catch(null),
     /** The server refused the token. Cached data stays until the user signs in again. */
     isTokenExpired: z.boolean().catch(false),
+    /** The token's account until the guest flights are merged into it. The user is still a guest. */
+    pendingAccount: accountSchema.nullable().catch(null),
+    /** Receipts of payments that the server has neither accepted nor refused. */
+    unverifiedReceipts: z.array(z.string()).catch([]),
   }),
 );

@@ -4,6 +4,14 @@ import {STORAGE_KEYS} from 'stores/storageKeys';
 import type {Units} from 'types/generated/api';
 import {z} from 'zod';
 
+const unitsSchema = z.enum(['metric', 'imperial']);
+const togglesSchema = z.object({
+  preflight: z.boolean(),
+  reminder: z.boolean(),
+  landed: z.boolean(),
+  alert: z.boolean(),
+});
+
 function getDeviceUnits(): Units {
   return getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric';
 }
@@ -11,14 +19,18 @@ function getDeviceUnits(): Units {
 export const useSettingsStore = createPersistedStore(
   STORAGE_KEYS.settings,
   z.object({
-    units: z.enum(['metric', 'imperial']).catch(getDeviceUnits),
-    notificationToggles: z
-      .object({
-        preflight: z.boolean(),
-        reminder: z.boolean(),
-        landed: z.boolean(),
-        alert: z.boolean(),
-      })
-      .catch({preflight: true, reminder: true, landed: true, alert: true}),
+    units: unitsSchema.catch(getDeviceUnits),
+    notificationToggles: togglesSchema.catch({
+      preflight: true,
+      reminder: true,
+      landed: true,
+      alert: true,
+    }),
+    /** Changes that apply on this device and that the server has not confirmed. */
+    unsyncedChanges: z
+      .object({units: unitsSchema, notificationToggles: togglesSchema})
+      .partial()
+      .nullable()
+      .catch(null),
   }),
 );

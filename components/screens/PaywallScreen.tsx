@@ -1,5 +1,45 @@
+import {LegalLinks} from 'components/account/LegalLinks';
+import {ActionButton} from 'components/content/ActionButton';
+import {NoticeBanner} from 'components/content/NoticeBanner';
+import {SkyPage} from 'components/content/SkyPage';
+import {TopBar} from 'components/core/TopBar';
+import {ProBenefitList} from 'components/pro/ProBenefitList';
+import {PurchasePanel} from 'components/pro/PurchasePanel';
+import {AppText} from 'components/text/AppText';
+import {describeProStatus} from 'content/proText';
 import type {ReactNode} from 'react';
+import type {RootScreenProps} from 'routes';
+import {useSessionStore} from 'stores/sessionStore';
 
-export function PaywallScreen(): ReactNode {
-  return null;
+export function PaywallScreen({navigation}: RootScreenProps<'Paywall'>): ReactNode {
+  const account = useSessionStore(session => session.account);
+  const statusText = describeProStatus(account).text;
+
+  if (account?.isPro) {
+    return (
+      <SkyPage header={<TopBar isModal />}>
+        <AppText role="heading" variant="display" aria-live="polite">
+          You have Lullwing Pro
+        </AppText>
+        <ProBenefitList isUnlocked />
+        <NoticeBanner
+          icon={account.isProInGrace ? 'card-outline' : 'heart'}
+          tone={account.isProInGrace ? 'moderate' : 'smooth'}
+          text={statusText}
+        />
+        <ActionButton label="Done" onPress={() => navigation.goBack()} />
+        <LegalLinks />
+      </SkyPage>
+    );
+  }
+  return (
+    <SkyPage header={<TopBar isModal />}>
+      <AppText role="heading" variant="display">
+        See the whole journey
+      </AppText>
+      {account?.proStatus === 'expired' && <NoticeBanner icon="time-outline" text={statusText} />}
+      <ProBenefitList isUnlocked={false} />
+      <PurchasePanel />
+    </SkyPage>
+  );
 }

@@ -1,0 +1,28 @@
+import {ErrorMessage} from 'components/content/ErrorMessage';
+import {NoticeBanner} from 'components/content/NoticeBanner';
+import {ERROR_TEXT} from 'content/errorText';
+import type {UnlockMutation} from 'hooks/useUnlockPro';
+import {getErrorText} from 'network/errors';
+import type {ReactNode} from 'react';
+import {BillingError} from 'services/billing';
+
+const PURCHASE_FAILURE_TEXT = 'The purchase didn’t go through, and you weren’t charged.';
+
+/** Says why the last action left Pro locked. A cancelled purchase needs no message. */
+export function UnlockResult({unlock}: {unlock: UnlockMutation}): ReactNode {
+  if (unlock.error instanceof BillingError) {
+    const isPurchase = unlock.variables?.action.kind === 'purchase';
+    return <ErrorMessage text={isPurchase ? PURCHASE_FAILURE_TEXT : ERROR_TEXT.storeUnavailable} />;
+  }
+  if (unlock.isError) {
+    return <ErrorMessage text={getErrorText(unlock.error)} />;
+  }
+  return (
+    unlock.data === 'noActivePurchase' && (
+      <NoticeBanner
+        icon="receipt-outline"
+        text="Nothing to restore: your app store has no active Lullwing purchase."
+      />
+    )
+  );
+}
