@@ -51,7 +51,8 @@ def compute_weather(leg: Leg, now: datetime) -> LegWeather:
     try:
         forecast = _compute_forecast(leg, now)
         weather = replace(weather, forecast=forecast, has_failed=forecast is None)
-        weather = replace(weather, arrival_outlook=_compute_arrival_outlook(leg, now))
+        if not _is_outlook_current(weather):
+            weather = replace(weather, arrival_outlook=_compute_arrival_outlook(leg, now))
     except SourceUnavailableError as error:
         logger.warning("Weather update of leg %s failed: %s", leg.id, error)
     return weather
@@ -93,6 +94,17 @@ def _compute_forecast(leg: Leg, now: datetime) -> Forecast | None:
     if latest_run and latest_run.run_at > previous.model_run_at:
         return build_forecast(source, plan, now, previous)
     return refresh_observations(source, plan, previous, now)
+
+
+def _is_outlook_current(weather: LegWeather) -> bool:
+    outlook = weather.arrival_outlook
+    # An outlook restored from a guest's device has no hourly weather.
+    if weather.forecast is None or outlook is None or not outlook.hourly:
+        return False
+    return (
+        outlook.at_arrival.valid_at == weather.plan.arrival_at
+        and outlook.at_arrival.model_run_at == weather.forecast.model_run_at
+    )
 
 
 def _compute_arrival_outlook(leg: Leg, now: datetime) -> ArrivalOutlook | None:

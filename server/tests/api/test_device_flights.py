@@ -39,6 +39,8 @@ INVALID_VALUES = [
     (("forecast", "airborneMinutes"), 0),
     (("forecast", "segments"), []),
     (("forecast", "segments", 1, "startMin"), -5),
+    (("forecast", "segments", 0, "cause"), None),
+    (("forecast", "origin", "lon"), 0),
     (("forecast", "profile", "terrainFt"), [0]),
     (("forecast", "profile", "atMin", 3), -1),
     (("forecast", "storms", 0, "lon"), 400),

@@ -1,16 +1,18 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, select
 from sqlalchemy.exc import OperationalError
 
 from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
 from lullwing.models.status_event import StatusEvent
+from lullwing.services.merge import MAX_CONFIRMED_LEG_COUNT
 from tests.support.accounts import count_rows, map_concurrently
 from tests.support.flights import (
     ARRIVAL_AT,
     add_flight,
+    build_listed_input,
     build_manual_input,
     copy_detail,
     create_guest_detail,
@@ -153,6 +155,27 @@ def test_active_flight_joins_the_shared_leg(app, user_client, create_user_client
     add_flight(create_user_client("grace@example.com"))
 
     assert (count_rows(app, Flight), count_rows(app, Leg)) == (2, 1)
+
+
+def test_only_the_next_active_flights_are_looked_up(app, user_client):
+    details = [
+        create_guest_detail(user_client, build_listed_input(date=f"2027-08-{day:02}"))
+        for day in range(1, MAX_CONFIRMED_LEG_COUNT + 2)
+    ]
+
+    merge_details(user_client, *reversed(details))
+
+    with app.app_context():
+        private_leg = db.session.scalars(select(Leg).where(Leg.owner_id.is_not(None))).one()
+    assert str(private_leg.departure_date) == details[-1]["flight"]["date"]
+
+
+def test_weather_failure_during_a_merge_keeps_the_forecast(user_client, services, listed_detail):
+    services.weather_source.set_mode("failing")
+
+    (url,) = merge_details(user_client, listed_detail)
+
+    assert get_detail(user_client, url)["forecast"] == listed_detail["forecast"]
 
 
 @pytest.mark.parametrize("mode", ["normal", "failing"])

@@ -18,6 +18,7 @@ from lullwing.domain.flight_plan import MAX_BLOCK_MINUTES, FlightPlan, validate_
 from lullwing.domain.forecast import Forecast
 from lullwing.domain.forecast_overview import list_periods
 from lullwing.domain.geodesy import compute_distance_km
+from lullwing.domain.intensity import Intensity
 from lullwing.domain.leg_records import FlightNumber
 from lullwing.domain.path import SAMPLE_SPACING_KM
 
@@ -93,6 +94,12 @@ def _validate_periods(forecast: Forecast) -> None:
     edges = sorted({0, *(end_min for _, end_min in periods)})
     if periods != list(pairwise(edges)) or edges[-1] != forecast.airborne_minutes:
         raise ValueError("segments and coverage_gaps must cover airborne_minutes exactly once")
+    for segment in forecast.segments:
+        if (segment.cause is None) != (segment.intensity is Intensity.SMOOTH):
+            raise ValueError(
+                f"cause must be null exactly when intensity is smooth, "
+                f"got {segment.cause} and {segment.intensity}"
+            )
 
 
 DeviceFlightDetail = Annotated[FlightDetail, AfterValidator(_validate_detail)]
