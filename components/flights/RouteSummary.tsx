@@ -1,11 +1,10 @@
-import {PlaneShape} from 'components/core/PlaneShape';
+import {RouteArc} from 'components/flights/RouteArc';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
 import {useIsLargeText} from 'theme/useFontScale';
-import {useTheme} from 'theme/useTheme';
 import type {Airport} from 'types/generated/api';
+import {formatDayOffset} from 'utils/localTime';
 import {
   countDaysBetween,
   countMinutesBetween,
@@ -47,7 +46,7 @@ function StopColumn({
         {time}
         {dayOffset !== 0 && (
           <AppText variant="captionStrong" color="secondary" maxScale={1.6}>
-            {` ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`}
+            {` ${formatDayOffset(dayOffset)}`}
           </AppText>
         )}
       </AppText>
@@ -68,11 +67,12 @@ function StopColumn({
 interface RouteSummaryProps {
   departure: RouteStop;
   arrival: RouteStop;
+  /** The flown share, from 0 to 1, of a flight that is en route. */
+  progress?: number;
 }
 
 /** Both airports with their local times, around an arc with the duration. */
-export function RouteSummary({departure, arrival}: RouteSummaryProps): ReactNode {
-  const theme = useTheme();
+export function RouteSummary({departure, arrival, progress}: RouteSummaryProps): ReactNode {
   const isLargeText = useIsLargeText();
   const dayOffset = countDaysBetween(
     getAirportDate(departure.at, departure.airport.timeZone),
@@ -89,18 +89,7 @@ export function RouteSummary({departure, arrival}: RouteSummaryProps): ReactNode
         <StopColumn {...departure} align="left" />
         {!isLargeText && (
           <View style={styles.middle}>
-            <Svg aria-hidden width="100%" height={38} viewBox="0 0 110 38">
-              <Path
-                d="M2 32Q55 -2 108 32"
-                fill="none"
-                stroke={theme.secondaryText}
-                strokeOpacity={0.7}
-                strokeWidth={1.5}
-                strokeDasharray="1.5 4.5"
-                strokeLinecap="round"
-              />
-              <PlaneShape x={55} y={15} size={24} color={theme.tones.primary.fill} />
-            </Svg>
+            <RouteArc progress={progress} />
             {duration}
           </View>
         )}

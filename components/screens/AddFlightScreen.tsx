@@ -1,5 +1,37 @@
+import {LegSearchForm} from 'components/addFlight/LegSearchForm';
+import {ManualFlightForm} from 'components/addFlight/ManualFlightForm';
+import {RequestFallback} from 'components/content/RequestFallback';
+import {ScreenFrame} from 'components/core/ScreenFrame';
+import {ScrollPage} from 'components/core/ScrollPage';
+import {TopBar} from 'components/core/TopBar';
+import {useCapabilities} from 'hooks/useCapabilities';
 import type {ReactNode} from 'react';
+import type {RootScreenProps} from 'routes';
+import type {FlightFormValues} from 'utils/flightForms';
 
-export function AddFlightScreen(): ReactNode {
-  return null;
+export function AddFlightScreen({navigation}: RootScreenProps<'AddFlight'>): ReactNode {
+  const query = useCapabilities();
+  const hasFlightSearch = query.data?.hasFlightSearch;
+
+  function openManualEntry({flightNumber, date, origin, destination}: FlightFormValues): void {
+    navigation.navigate('ManualFlight', {
+      flightNumber,
+      date,
+      origin: origin?.icao,
+      destination: destination?.icao,
+    });
+  }
+
+  return (
+    <ScreenFrame>
+      <TopBar title="Add flight" />
+      {hasFlightSearch === true && <LegSearchForm onEnterManually={openManualEntry} />}
+      {hasFlightSearch === false && <ManualFlightForm />}
+      {!query.data && (
+        <ScrollPage>
+          <RequestFallback query={query} />
+        </ScrollPage>
+      )}
+    </ScreenFrame>
+  );
 }

@@ -1,49 +1,58 @@
+import {SessionNotice} from 'components/account/SessionNotice';
 import {EmptyState} from 'components/content/EmptyState';
+import {FreshnessNotice} from 'components/content/FreshnessNotice';
 import {RequestFallback} from 'components/content/RequestFallback';
-import {SectionCard} from 'components/content/SectionCard';
-import {SegmentedControl} from 'components/content/SegmentedControl';
 import {IconControl} from 'components/core/IconControl';
 import {ScreenFrame} from 'components/core/ScreenFrame';
-import {ScrollPage} from 'components/core/ScrollPage';
 import {TabTitleBar} from 'components/core/TabTitleBar';
-import {RouteSummary} from 'components/flights/RouteSummary';
-import {IntensityBadge} from 'components/forecast/IntensityBadge';
-import {IntensityStrip} from 'components/forecast/IntensityStrip';
+import {FlightList} from 'components/flights/FlightList';
+import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {useFlightList} from 'hooks/useFlightList';
+import {useNow} from 'hooks/useNow';
+import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
+import {isFlightListed} from 'utils/flights';
 
 export function FlightsScreen(): ReactNode {
+  const navigation = useRootNavigation();
+  const nowMs = useNow();
   const query = useFlightList();
+  const list = query.data;
+  const flights = (list?.flights ?? [])
+    .filter(flight => isFlightListed(flight, nowMs))
+    .sort((first, second) => Date.parse(first.departureAt) - Date.parse(second.departureAt));
+  const isEmpty = list !== undefined && flights.length === 0;
+  const addAction = {label: 'Add flight', onPress: () => navigation.navigate('AddFlight')};
+
   return (
     <ScreenFrame>
       <TabTitleBar
         title="Flights"
-        action={<IconControl icon="add" label="Add flight" isFilled onPress={() => undefined} />}
+        action={!isEmpty && <IconControl icon="add" isFilled {...addAction} />}
       />
-      <ScrollPage>
-        {!query.data && <RequestFallback query={query} />}
-        <SegmentedControl
-          label="x"
-          options={[
-            {value: 'a', label: 'Flight number'},
-            {value: 'b', label: 'Route'},
-          ]}
-          value="a"
-          onChange={() => undefined}
-        />
-        {query.data?.flights.map(f => (
-          <SectionCard key={f.id}>
-            <RouteSummary
-              departure={{airport: f.origin, at: f.departureAt}}
-              arrival={{airport: f.destination, at: f.arrivalAt}}
+      <FlightList
+        flights={flights}
+        nowMs={nowMs}
+        onOpenFlight={flightId => navigation.navigate('FlightDetail', {flightId})}
+        notices={
+          <>
+            {list && <FreshnessNotice refreshedAtMs={list.refreshedAtMs} error={query.error} />}
+            <SessionNotice />
+            <PermissionNotice />
+          </>
+        }
+        emptyContent={
+          list ? (
+            <EmptyState
+              title={list.flights.length === 0 ? 'Add your first flight' : 'Add your next flight'}
+              text="See where it may be bumpy, for how long and why, before you board."
+              action={addAction}
             />
-            <IntensityStrip bands={f.forecastOverview?.bands ?? []} />
-            <IntensityBadge intensity="moderate" />
-            <IntensityBadge intensity="rough" />
-          </SectionCard>
-        ))}
-        <EmptyState title="Add your first flight" text="Placeholder" />
-      </ScrollPage>
+          ) : (
+            <RequestFallback query={query} />
+          )
+        }
+      />
     </ScreenFrame>
   );
 }

@@ -1,0 +1,31 @@
+import {CommonActions, type NavigationAction, type NavigationState} from '@react-navigation/native';
+import {useAddFlight} from 'hooks/useAddFlight';
+import {useRootNavigation} from 'hooks/useRootNavigation';
+import {useEffect} from 'react';
+
+/** Manual entry can lie above the search screen, to which going back must not return. */
+function removeCoveredSearchScreen(state: NavigationState): NavigationAction {
+  const routes = state.routes.filter(
+    (route, index) => index === state.index || route.name !== 'AddFlight',
+  );
+  return CommonActions.reset({...state, routes, index: routes.length - 1});
+}
+
+/** Adds a flight, then replaces the screen with the notification preview or the existing flight. */
+export function useAddAndOpenFlight(): ReturnType<typeof useAddFlight> {
+  const navigation = useRootNavigation();
+  const addition = useAddFlight();
+  const result = addition.data;
+
+  // An effect runs after the render that disables the form's discard prompt; `onSuccess` does not.
+  useEffect(() => {
+    if (result) {
+      navigation.dispatch(removeCoveredSearchScreen);
+      navigation.replace(result.isNew ? 'NotificationPreview' : 'FlightDetail', {
+        flightId: result.detail.flight.id,
+      });
+    }
+  }, [navigation, result]);
+
+  return addition;
+}
