@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import event, select
 from sqlalchemy.exc import OperationalError
 
+from lullwing.models.base import db
 from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
 from lullwing.models.status_event import StatusEvent
