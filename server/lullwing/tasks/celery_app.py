@@ -14,7 +14,7 @@ QUEUE_BY_MODULE = {
     "lullwing.tasks.accounts": "status",
     "lullwing.tasks.flights": "status",
     "lullwing.tasks.forecasts": "forecasts",
-    "lullwing.tasks.observations": "forecasts",
+    "lullwing.tasks.observations": "status",
     "lullwing.tasks.model_runs": "ingest",
 }
 
@@ -43,6 +43,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        task_queues={queue: {"routing_key": queue} for queue in QUEUE_BY_MODULE.values()},
         task_routes={f"{module}.*": {"queue": queue} for module, queue in QUEUE_BY_MODULE.items()},
         worker_prefetch_multiplier=1,
         # A run that has waited for a whole interval expires, because the next one is queued.
