@@ -1,6 +1,7 @@
 import {IconTile} from 'components/content/IconTile';
 import {ListRow} from 'components/content/ListRow';
 import type {ArticleId} from 'content/articleIds';
+import {formatReadingTime} from 'content/articles/article';
 import {ARTICLES} from 'content/articles/catalog';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
@@ -13,6 +14,7 @@ export function ArticleRow({articleId}: {articleId: ArticleId}): ReactNode {
     <ListRow
       leading={<IconTile icon="book" />}
       title={article.title}
+      subtitle={formatReadingTime(article)}
       onPress={() => navigation.push('Article', {articleId})}
     />
   );

@@ -1,20 +1,34 @@
 import type {ArticleId} from 'content/articleIds';
+import {AIRCRAFT_ARTICLES} from 'content/articles/aircraftArticles';
+import type {Article} from 'content/articles/article';
+import {BUMP_ARTICLES} from 'content/articles/bumpArticles';
+import {CABIN_ARTICLES} from 'content/articles/cabinArticles';
+import {WEATHER_ARTICLES} from 'content/articles/weatherArticles';
 
-export const ARTICLES: Record<ArticleId, {title: string}> = {
-  turbulence: {title: 'What is turbulence, really?'},
-  intensities: {title: 'How bumpy is bumpy?'},
-  fallingFeeling: {title: 'Why does it feel like falling?'},
-  wingFlex: {title: 'Why do the wings flex?'},
-  jetStreams: {title: 'Why is it bumpy in a clear sky?'},
-  mountains: {title: 'Why do mountains make bumps?'},
-  warmAir: {title: 'Why are warm days bumpy?'},
-  stormAvoidance: {title: 'How do pilots avoid storms?'},
-  lightning: {title: 'What if lightning strikes?'},
-  engines: {title: 'What if an engine stops?'},
-  sounds: {title: 'What was that noise?'},
-  seatBeltSign: {title: 'Why is the seat belt sign on?'},
-  circling: {title: 'Why aren’t we landing yet?'},
-  aircraftAge: {title: 'Is my plane too old?'},
-  fearInTheBody: {title: 'Why is my heart racing?'},
-  forecastMethod: {title: 'How does this forecast work?'},
+export const ARTICLES: Record<ArticleId, Article> = {
+  ...BUMP_ARTICLES,
+  ...WEATHER_ARTICLES,
+  ...AIRCRAFT_ARTICLES,
+  ...CABIN_ARTICLES,
 };
+
+export const ARTICLE_TOPICS: {title: string; articleIds: ArticleId[]}[] = [
+  {title: 'The bumps', articleIds: ['turbulence', 'intensities', 'fallingFeeling']},
+  {title: 'In your seat', articleIds: ['sounds', 'fearInTheBody', 'seatBeltSign', 'circling']},
+  {title: 'The plane', articleIds: ['wingFlex', 'engines', 'aircraftAge']},
+  {
+    title: 'The weather',
+    articleIds: [
+      'stormAvoidance',
+      'lightning',
+      'jetStreams',
+      'mountains',
+      'warmAir',
+      'forecastMethod',
+    ],
+  },
+];
+
+export function isArticleId(value: string): value is ArticleId {
+  return Object.keys(ARTICLES).includes(value);
+}
