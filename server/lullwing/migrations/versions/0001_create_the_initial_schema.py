@@ -192,9 +192,73 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_status_events")),
     )
     op.create_index(op.f("ix_status_events_leg_id"), "status_events", ["leg_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("flight_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "preflight",
+                "reminder",
+                "landed",
+                "alert",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "sent", "skipped", name="notificationstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("scheduled_for", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["status_events.id"],
+            name=op.f("fk_notifications_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["flight_id"],
+            ["flights.id"],
+            name=op.f("fk_notifications_flight_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_notifications_message_id")),
+    )
+    op.create_index(op.f("ix_notifications_event_id"), "notifications", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_flight_id"), "notifications", ["flight_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_pending",
+        "notifications",
+        ["scheduled_for", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_notifications_pending",
+        table_name="notifications",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_index(op.f("ix_notifications_flight_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_event_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_status_events_leg_id"), table_name="status_events")
     op.drop_table("status_events")
     op.drop_index(op.f("ix_flights_user_id"), table_name="flights")
