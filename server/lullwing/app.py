@@ -5,16 +5,18 @@ from pathlib import Path
 from flask import Flask
 from flask_compress import Compress
 from flask_migrate import Migrate
-from flask_socketio import SocketIO
 from sqlalchemy import URL, make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from lullwing.adapters.socket_gateway import SocketGateway
 from lullwing.api.blueprints import register_blueprints
 from lullwing.api.errors import register_error_handlers
 from lullwing.api.rate_limits import limiter
+from lullwing.api.sockets import register_socket_handlers
 from lullwing.context import attach_dependencies
 from lullwing.interfaces import Services
 from lullwing.models.base import db
+from lullwing.services.announcements import find_session_ids
 from lullwing.settings import Settings
 from lullwing.tasks.celery_app import create_celery_app
 
@@ -50,9 +52,10 @@ def create_app(settings: Settings, services: Services) -> Flask:
     limiter.init_app(app)
     Compress(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    SocketIO(app, async_mode="threading")
+    socket_gateway = SocketGateway(app, settings, find_session_ids)
     app.extensions["celery"] = create_celery_app(app, settings)
 
     register_blueprints(app)
     register_error_handlers(app)
+    register_socket_handlers(socket_gateway.socketio)
     return app

@@ -37,8 +37,7 @@ def start_periodic_tasks() -> None:
     celery_app = current_app.extensions["celery"]
     celery_app.loader.import_default_modules()
     for task_name in INTERVAL_BY_TASK:
-        if task_name in celery_app.tasks:
-            celery_app.tasks[task_name].delay()
+        celery_app.tasks[task_name].delay()
 
 
 @blueprint.post("/reset")

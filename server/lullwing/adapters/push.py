@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from flask import current_app
-
+from lullwing.adapters.socket_gateway import get_socket_gateway
 from lullwing.domain.notification_records import NotificationMessage
 from lullwing.serialization import JsonValue
 
@@ -11,4 +10,4 @@ from lullwing.serialization import JsonValue
 class SocketPush:
     def send_notification(self, user_id: UUID, message: NotificationMessage) -> None:
         payload = JsonValue[NotificationMessage](message).model_dump(mode="json")
-        current_app.extensions["socketio"].emit("notification", payload, to=str(user_id))
+        get_socket_gateway().emit_to_user(user_id, "notification", payload)

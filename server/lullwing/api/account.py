@@ -9,7 +9,9 @@ from lullwing.context import get_current_time
 from lullwing.models.base import db
 from lullwing.models.user import User
 from lullwing.services.accounts import delete_user, update_user_settings
+from lullwing.services.announcements import announce_revoked_links
 from lullwing.services.entitlements import get_pro_access, record_purchase
+from lullwing.services.sharing import load_share_tokens
 
 blueprint = Blueprint("account", __name__)
 
@@ -50,8 +52,11 @@ def update_account(body: AccountChanges) -> Account:
 @define_endpoint(Access.TOKEN)
 def delete_account() -> None:
     """Delete the account and all of its data."""
-    delete_user(get_current_user())
+    user = get_current_user()
+    share_tokens = load_share_tokens(user.id)
+    delete_user(user)
     db.session.commit()
+    announce_revoked_links(share_tokens)
 
 
 @blueprint.post("/account/purchases")

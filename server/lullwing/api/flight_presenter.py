@@ -5,9 +5,15 @@ from datetime import datetime
 from lullwing.api.schemas.flights import FlightDetail, FlightSummary, ProDetail, TimelineEvent
 from lullwing.domain.airport_weather import ArrivalOutlook
 from lullwing.domain.flight_plan import compute_minutes_between
+from lullwing.domain.notification_schedule import NotificationStates
 from lullwing.domain.rebuild_rules import compute_forecast_available_at, is_forecast_open
 from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
+from lullwing.models.user import User
+from lullwing.services.entitlements import has_pro_access
+from lullwing.services.notification_messages import build_planned_messages
+from lullwing.services.notifications import load_notification_states
+from lullwing.services.sharing import get_active_share_token
 
 
 def build_flight_summary(flight: Flight, now: datetime) -> FlightSummary:
@@ -58,14 +64,21 @@ def build_flight_summary(flight: Flight, now: datetime) -> FlightSummary:
         forecast_available_at=compute_forecast_available_at(plan),
         forecast_overview=leg.forecast_overview if is_forecast_open(forecast_state) else None,
         notify_enabled=flight.notify_enabled,
-        share_token=flight.share_token,
+        share_token=get_active_share_token(flight, now),
         last_refreshed_at=leg.last_refreshed_at,
         status_reported_at=state.reported_at if state.has_report else None,
         marked_landed_at=progress.marked_landed_at,
     )
 
 
-def build_flight_detail(flight: Flight, now: datetime, *, is_pro: bool) -> FlightDetail:
+def build_account_detail(flight: Flight, user: User, now: datetime) -> FlightDetail:
+    notification_states = load_notification_states(flight.id)
+    return build_flight_detail(flight, notification_states, now, is_pro=has_pro_access(user, now))
+
+
+def build_flight_detail(
+    flight: Flight, notification_states: NotificationStates, now: datetime, *, is_pro: bool
+) -> FlightDetail:
     leg = flight.leg
     summary = build_flight_summary(flight, now)
     is_open = is_forecast_open(summary.forecast_state)
@@ -77,7 +90,7 @@ def build_flight_detail(flight: Flight, now: datetime, *, is_pro: bool) -> Fligh
         aircraft=aircraft,
         aircraft_age_years=aircraft.compute_age_years(now) if aircraft else None,
         arrival_weather=outlook.at_arrival if outlook else None,
-        notifications=[],
+        notifications=build_planned_messages(flight, notification_states, now),
         pro=_build_pro_detail(leg, outlook) if is_pro else None,
     )
 

@@ -3,7 +3,6 @@
 A source call can take seconds, so a view commits before it, and holds no connection or lock.
 """
 
-from datetime import datetime
 from uuid import UUID
 
 from flask import Blueprint
@@ -11,7 +10,7 @@ from flask import Blueprint
 from lullwing.api.authentication import get_current_user
 from lullwing.api.endpoint import Access, define_endpoint
 from lullwing.api.flight_inputs import apply_flight_changes, build_requested_leg
-from lullwing.api.flight_presenter import build_flight_detail, build_flight_summary
+from lullwing.api.flight_presenter import build_account_detail, build_flight_summary
 from lullwing.api.flight_restorer import restore_flight
 from lullwing.api.schemas.flight_requests import (
     MAX_MERGE_BODY_BYTES,
@@ -24,17 +23,17 @@ from lullwing.api.schemas.flight_requests import (
 from lullwing.api.schemas.flights import FlightDetail, FlightList
 from lullwing.context import get_current_time
 from lullwing.models.base import db
-from lullwing.models.flight import Flight
-from lullwing.services.entitlements import has_pro_access
+from lullwing.services.announcements import announce_flight_changes, announce_revoked_links
 from lullwing.services.flights import (
     add_flight,
     load_flight,
     load_flights,
-    lock_user_flights,
+    lock_flight,
     soft_delete_flight,
 )
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.merge import confirm_active_legs, merge_guest_flights
+from lullwing.services.notifications import schedule_edited_flight, schedule_new_flights
 from lullwing.services.stored_forecasts import store_weather
 
 blueprint = Blueprint("flights", __name__)
@@ -57,8 +56,12 @@ def create_flight(body: FlightCreateRequest) -> FlightCreateResult:
     db.session.commit()
     leg = build_requested_leg(body.leg, now, include_pro_data=True)
     flight, is_new = add_flight(get_current_user().id, leg, now)
+    schedule_new_flights([flight.id], now)
     db.session.commit()
-    return FlightCreateResult(detail=_build_user_detail(flight, now), is_new=is_new)
+    if is_new:
+        announce_flight_changes([flight.id])
+    detail = build_account_detail(flight, get_current_user(), now)
+    return FlightCreateResult(detail=detail, is_new=is_new)
 
 
 @blueprint.post("/flights/merge")
@@ -71,7 +74,9 @@ def merge_flights(body: MergeRequest) -> MergeResult:
     guest_flights = [restore_flight(detail, now) for detail in details_by_id.values()]
     confirmed_legs = confirm_active_legs(guest_flights, now)
     flight_ids = merge_guest_flights(get_current_user().id, guest_flights, confirmed_legs, now)
+    schedule_new_flights(flight_ids.values(), now)
     db.session.commit()
+    announce_flight_changes(flight_ids.values())
     return MergeResult(flight_ids=flight_ids)
 
 
@@ -79,7 +84,8 @@ def merge_flights(body: MergeRequest) -> MergeResult:
 @define_endpoint(Access.TOKEN)
 def get_flight(flight_id: UUID) -> FlightDetail:
     """Read a flight with its forecast."""
-    return _build_user_detail(load_flight(get_current_user().id, flight_id), get_current_time())
+    user = get_current_user()
+    return build_account_detail(load_flight(user.id, flight_id), user, get_current_time())
 
 
 @blueprint.patch("/flights/<uuid:flight_id>")
@@ -87,28 +93,24 @@ def get_flight(flight_id: UUID) -> FlightDetail:
 def update_flight(flight_id: UUID, body: FlightChanges) -> FlightDetail:
     """Change a flight."""
     now = get_current_time()
-    flight = _lock_flight(flight_id)
+    flight = lock_flight(get_current_user().id, flight_id)
     apply_flight_changes(flight, body, now)
+    schedule_edited_flight(flight_id, now)
     db.session.commit()
     if body.schedule:
         store_weather(flight.leg_id, compute_weather(flight.leg, now), now)
         db.session.commit()
-    return _build_user_detail(flight, now)
+    announce_flight_changes([flight_id])
+    return build_account_detail(flight, get_current_user(), now)
 
 
 @blueprint.delete("/flights/<uuid:flight_id>")
 @define_endpoint(Access.TOKEN)
 def delete_flight(flight_id: UUID) -> None:
     """Delete a flight and revoke its share link."""
-    soft_delete_flight(_lock_flight(flight_id), get_current_time())
+    flight = lock_flight(get_current_user().id, flight_id)
+    share_token = flight.share_token
+    soft_delete_flight(flight, get_current_time())
     db.session.commit()
-
-
-def _lock_flight(flight_id: UUID) -> Flight:
-    user_id = get_current_user().id
-    lock_user_flights(user_id)
-    return load_flight(user_id, flight_id)
-
-
-def _build_user_detail(flight: Flight, now: datetime) -> FlightDetail:
-    return build_flight_detail(flight, now, is_pro=has_pro_access(get_current_user(), now))
+    announce_flight_changes([flight_id])
+    announce_revoked_links([share_token])

@@ -14,6 +14,8 @@ from lullwing.api.schemas.flight_requests import (
 )
 from lullwing.api.schemas.flights import FlightDetail
 from lullwing.context import get_current_time
+from lullwing.domain.notification_records import NotificationKind
+from lullwing.domain.notification_schedule import NEW_FLIGHT_STATES, NotificationStates
 from lullwing.services.flights import build_flight
 from lullwing.services.guest_flights import refresh_guest_leg
 
@@ -27,7 +29,7 @@ def create_guest_flight(body: FlightCreateRequest) -> FlightDetail:
     """Build a flight for the device to store."""
     now = get_current_time()
     leg = build_requested_leg(body.leg, now, include_pro_data=False)
-    return build_flight_detail(build_flight(leg, now), now, is_pro=False)
+    return build_flight_detail(build_flight(leg, now), NEW_FLIGHT_STATES, now, is_pro=False)
 
 
 @blueprint.post("/guest/flights/refresh")
@@ -40,4 +42,13 @@ def refresh_guest_flight(body: GuestRefreshRequest) -> FlightDetail:
     if body.changes:
         apply_flight_changes(flight, body.changes, now)
     refresh_guest_leg(flight.leg, now)
-    return build_flight_detail(flight, now, is_pro=False)
+    return build_flight_detail(flight, _read_welcome_state(body.detail), now, is_pro=False)
+
+
+def _read_welcome_state(detail: FlightDetail) -> NotificationStates:
+    """The other kinds fire on the device's own schedule, so they are never pending when past."""
+    return {
+        message.kind: message.state
+        for message in detail.notifications
+        if message.kind is NotificationKind.LANDED
+    }

@@ -51,6 +51,12 @@ def lock_user_flights(user_id: UUID) -> None:
         raise LullwingError(ErrorCode.UNAUTHORIZED, "the account has been deleted")
 
 
+def lock_flight(user_id: UUID, flight_id: UUID) -> Flight:
+    """Return the flight for a change. A deleted flight or another user's is `notFound`."""
+    lock_user_flights(user_id)
+    return load_flight(user_id, flight_id)
+
+
 def build_flight(leg: Leg, now: datetime) -> Flight:
     """Return an unsaved flight without a user."""
     return Flight(id=uuid4(), leg=leg, created_at=now, notify_enabled=False)

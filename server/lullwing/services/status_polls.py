@@ -16,11 +16,14 @@ from lullwing.models.leg import Leg
 from lullwing.models.status_event import StatusEvent
 from lullwing.services.leg_status import StatusReply, apply_status, fetch_status
 from lullwing.services.leg_store import lock_leg
+from lullwing.services.notifications import schedule_leg_changes
 
 logger = logging.getLogger(__name__)
 
 # A claimed leg is due again after this time, so a lost task costs one poll.
 POLL_CLAIM_SECONDS = 120
+# These change with every poll. Only the live page shows the position, and it reloads on a timer.
+UNANNOUNCED_STATE_FIELDS = frozenset({"reported_at", "position"})
 
 
 def claim_due_polls(now: datetime) -> Sequence[UUID]:
@@ -49,13 +52,23 @@ def fetch_statuses(legs: Sequence[Leg], now: datetime) -> Iterator[tuple[UUID, S
                 yield leg_ids[future], future.result()
 
 
-def record_status(leg_id: UUID, reply: StatusReply, now: datetime) -> list[StatusEvent]:
-    """Lock the leg, apply `reply`, and return the events written, oldest first, with their ids."""
+def record_status(leg_id: UUID, reply: StatusReply, now: datetime) -> bool:
+    """Apply `reply` with its events and notifications. Return whether users can see a change."""
     leg = lock_leg(leg_id)
     if leg is None:
-        return []
+        return False
+    old_values = _get_visible_values(leg)
     changes = apply_status(leg, reply, now)
+    if _get_visible_values(leg) == old_values:
+        return False
     events = [StatusEvent(leg_id=leg_id, at=now, **vars(change)) for change in changes]
     db.session.add_all(events)
     db.session.flush()
-    return events
+    schedule_leg_changes(leg_id, events, now)
+    return True
+
+
+def _get_visible_values(leg: Leg) -> list[object]:
+    fields = vars(leg.state).items()
+    state_values = [value for name, value in fields if name not in UNANNOUNCED_STATE_FIELDS]
+    return [*state_values, leg.inbound_leg, leg.recent_arrivals]

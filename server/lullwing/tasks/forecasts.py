@@ -8,6 +8,8 @@ from celery import shared_task
 
 from lullwing.context import get_current_time
 from lullwing.models.base import db
+from lullwing.models.leg import Leg
+from lullwing.services.announcements import announce_weather_change
 from lullwing.services.leg_store import load_legs
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.stored_forecasts import (
@@ -44,5 +46,13 @@ def rebuild_forecasts(leg_ids: list[UUID]) -> None:
             # The rest of the batch goes on. This leg is due again when its claim expires.
             logger.exception("Weather update of leg %s raised", leg.id)
             continue
+        old_values = _get_visible_weather(leg)
         store_weather(leg.id, weather, now)
         db.session.commit()
+        if _get_visible_weather(leg) != old_values:
+            announce_weather_change(leg.id)
+            db.session.commit()
+
+
+def _get_visible_weather(leg: Leg) -> tuple[object, ...]:
+    return leg.forecast, leg.arrival_outlook, leg.has_rebuild_failed

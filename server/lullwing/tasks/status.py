@@ -7,6 +7,7 @@ from celery import shared_task
 
 from lullwing.context import get_current_time
 from lullwing.models.base import db
+from lullwing.services.announcements import announce_status_change
 from lullwing.services.leg_store import load_legs
 from lullwing.services.status_polls import (
     POLL_CLAIM_SECONDS,
@@ -32,5 +33,8 @@ def poll_legs(leg_ids: list[UUID]) -> None:
     # No transaction stays open during the source calls.
     db.session.commit()
     for leg_id, reply in fetch_statuses(legs, get_current_time()):
-        record_status(leg_id, reply, get_current_time())
+        has_changed = record_status(leg_id, reply, get_current_time())
         db.session.commit()
+        if has_changed:
+            announce_status_change(leg_id)
+            db.session.commit()
