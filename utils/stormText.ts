@@ -8,9 +8,11 @@ import type {
   Units,
 } from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
+import {formatMinuteRange} from 'utils/forecastText';
 import {formatDuration} from 'utils/time';
 import {convertDistance, DISTANCE_UNITS, formatSpeed} from 'utils/units';
 
+export const ROUTING_TEXT = 'Pilots route around storms';
 export const STORM_UNCERTAINTY_NOTE = 'A forecast storm can form some way off, or not at all.';
 
 type StormPosition = Pick<StormProximity, 'minDistanceKm' | 'routeSide'>;
@@ -24,10 +26,10 @@ const SIDE_PHRASES: Record<Exclude<RouteSide, 'onRoute'>, string> = {
 };
 
 const MOTION_PHRASES: Record<Exclude<RelativeMotion, 'stationary'>, string> = {
-  toward: 'moving toward the direct route',
-  away: 'moving away from the direct route',
-  along: 'moving parallel to the direct route',
-  across: 'moving across your direction of travel',
+  toward: 'moving toward the route',
+  away: 'moving away from the route',
+  along: 'moving parallel to the route',
+  across: 'moving across the route',
 };
 
 export function isOnRoute(storm: Pick<StormProximity, 'minDistanceKm'>): boolean {
@@ -56,7 +58,7 @@ export function describePassingTime(atMin: number, flight: FlightLength, suffix 
   return atMin >= flight.airborneMinutes ? 'at landing' : `${formatDuration(atMin)} ${suffix}`;
 }
 
-/** "20 min to 1 h 5 min in", "in the first 20 min" or "in the last 20 min". */
+/** "20–45 min in", "in the first 20 min" or "in the last 20 min". */
 export function describePassingPeriod(
   startMin: number,
   endMin: number,
@@ -69,14 +71,15 @@ export function describePassingPeriod(
   if (endMin >= flight.airborneMinutes) {
     return startMin < 1 ? 'from takeoff to landing' : `in the last ${duration}`;
   }
-  return startMin < 1
-    ? `in the first ${duration}`
-    : `${formatDuration(startMin)} to ${formatDuration(endMin)} in`;
+  return startMin < 1 ? `in the first ${duration}` : `${formatMinuteRange({startMin, endMin})} in`;
 }
 
-/** "moving away from the direct route at about 30 km/h". */
-export function describeStormMotion(motion: StormMotion, units: Units): string {
-  return motion.relativeToRoute === 'stationary'
-    ? 'barely moving'
-    : `${MOTION_PHRASES[motion.relativeToRoute]} at about ${formatSpeed(motion.speedKmh, units)}`;
+/** "moving away from the route at about 30 km/h". */
+export function describeStormMotion(motion: StormMotion, side: RouteSide, units: Units): string {
+  if (motion.relativeToRoute === 'stationary') {
+    return 'barely moving';
+  }
+  const passesAirport = motion.relativeToRoute === 'across' && side !== 'onRoute';
+  const phrase = passesAirport ? 'moving past the airport' : MOTION_PHRASES[motion.relativeToRoute];
+  return `${phrase} at about ${formatSpeed(motion.speedKmh, units)}`;
 }

@@ -1,0 +1,48 @@
+import {IconTile} from 'components/content/IconTile';
+import {ListRow} from 'components/content/ListRow';
+import {ToneChip} from 'components/content/ToneChip';
+import {IntensityGlyph} from 'components/forecast/IntensityGlyph';
+import {AppText} from 'components/text/AppText';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Tone} from 'theme/colors';
+import type {Agreement, PilotReport} from 'types/generated/api';
+import {describePilotReport} from 'utils/pilotReportText';
+
+const AGREEMENT_CHIPS: Record<Agreement, {label: string; tone: Tone}> = {
+  agrees: {label: 'Agrees', tone: 'smooth'},
+  stronger: {label: 'Differs: bumpier', tone: 'moderate'},
+  weaker: {label: 'Differs: calmer', tone: 'neutral'},
+};
+
+export function PilotReportRow({report, nowMs}: {report: PilotReport; nowMs: number}): ReactNode {
+  const {title, comparison, source} = describePilotReport(report, nowMs);
+  return (
+    <View accessible>
+      <ListRow
+        title={title}
+        subtitle={source}
+        leading={
+          <IconTile tone={report.intensity}>
+            <IntensityGlyph intensity={report.intensity} />
+          </IconTile>
+        }>
+        <View style={styles.comparison}>
+          <AppText variant="detail">{comparison}</AppText>
+          {report.agreement && <ToneChip {...AGREEMENT_CHIPS[report.agreement]} />}
+        </View>
+      </ListRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+});
