@@ -2,8 +2,8 @@
 // antimeridian. scripts/generateGeography.mts writes the data.
 import regionalData from 'assets/geography/50m.json';
 import worldData from 'assets/geography/110m.json';
-import {geoDistance} from 'd3-geo';
 import type {MultiLineString, MultiPolygon} from 'geojson';
+import {computeAngleDeg} from 'utils/globe/sphere';
 import {decodePolyline, type LonLat} from 'utils/polyline';
 
 /** A bounding circle, and the rings of one polygon or one border as encoded polylines. */
@@ -28,11 +28,6 @@ const SIMPLIFICATION_MARGIN_DEG = 2;
 
 let worldGeography: Geography | undefined;
 
-/** The angle between two positions, as seen from the center of the Earth. */
-export function computeAngleDeg(first: LonLat, second: LonLat): number {
-  return (geoDistance(first, second) * 180) / Math.PI;
-}
-
 /** The whole world at 1:110 million, which suits a view at least 2,500 km wide. */
 export function getWorldGeography(): Geography {
   worldGeography ??= decodeGeography(worldData, decodePolyline);
@@ -41,14 +36,15 @@ export function getWorldGeography(): Geography {
 
 /** The surroundings of `center` at 1:50 million. Beyond `radiusDeg` they are coarse or absent. */
 export function getRegionalGeography(center: LonLat, radiusDeg: number): Geography {
-  function isShapeInRegion(shape: EncodedShape): boolean {
-    return computeAngleDeg(center, [shape.lon, shape.lat]) <= radiusDeg + shape.radiusDeg;
-  }
+  return getGeographyInRegion(position => computeAngleDeg(center, position) - radiusDeg);
+}
 
-  function isNearRegion(position: LonLat): boolean {
-    return computeAngleDeg(center, position) <= radiusDeg + SIMPLIFICATION_MARGIN_DEG;
-  }
-
+/** The same for a region of any shape, given the angle from a position to its edge. */
+export function getGeographyInRegion(measureAngleDeg: (position: LonLat) => number): Geography {
+  const isShapeInRegion = ({lon, lat, radiusDeg}: EncodedShape): boolean =>
+    measureAngleDeg([lon, lat]) <= radiusDeg;
+  const isNearRegion = (position: LonLat): boolean =>
+    measureAngleDeg(position) <= SIMPLIFICATION_MARGIN_DEG;
   const shapes = {
     land: regionalData.land.filter(isShapeInRegion),
     borders: regionalData.borders.filter(isShapeInRegion),

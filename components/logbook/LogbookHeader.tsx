@@ -1,0 +1,65 @@
+import {SectionCard} from 'components/content/SectionCard';
+import {StatRow} from 'components/content/StatRow';
+import {TabTitleBar} from 'components/core/TabTitleBar';
+import {GLOBE_COLORS} from 'components/globe/globeColors';
+import {LogbookGlobe} from 'components/globe/LogbookGlobe';
+import {LogbookInvitation} from 'components/logbook/LogbookInvitation';
+import {useUnits} from 'hooks/useUnits';
+import {memo, type ReactNode, useMemo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {HEADER_THEME} from 'theme/colors';
+import {PAGE_PADDING} from 'theme/metrics';
+import {useFontScale} from 'theme/useFontScale';
+import {FixedTheme} from 'theme/useTheme';
+import type {FlightSummary} from 'types/generated/api';
+import {computeTotals} from 'utils/logbook';
+import {formatTotals} from 'utils/logbookText';
+
+const TITLE_HEIGHT = 72;
+/** The height of the globe, as a share of the window's. */
+const GLOBE_HEIGHT_SHARE = 0.29;
+/** The height that an empty logbook leaves for its invitation and the tab bar. */
+const INVITATION_HEIGHT = 330;
+const CARD_OVERLAP = 36;
+
+/** The title, the globe, and a card with the totals or, without flights, an invitation. */
+export const LogbookHeader = memo(function LogbookHeader({
+  flights,
+}: {
+  flights: FlightSummary[];
+}): ReactNode {
+  const units = useUnits();
+  const {width, height} = useWindowDimensions();
+  const horizonY = useSafeAreaInsets().top + TITLE_HEIGHT;
+  const fontScale = useFontScale();
+  const isEmpty = flights.length === 0;
+  const invitationY = isEmpty ? height - INVITATION_HEIGHT * fontScale : 0;
+  const bottomY = Math.round(Math.max(horizonY + height * GLOBE_HEIGHT_SHARE, invitationY));
+  const layout = useMemo(
+    () => ({canvas: {width, height: bottomY + CARD_OVERLAP}, horizonY, bottomY}),
+    [width, horizonY, bottomY],
+  );
+  return (
+    <>
+      <View style={[styles.space, {height: layout.canvas.height}]}>
+        <LogbookGlobe flights={flights} layout={layout} />
+        <FixedTheme value={HEADER_THEME}>
+          <TabTitleBar title="Logbook" />
+        </FixedTheme>
+      </View>
+      <SectionCard style={styles.card}>
+        {isEmpty ? (
+          <LogbookInvitation />
+        ) : (
+          <StatRow stats={formatTotals(computeTotals(flights, units), units)} align="center" />
+        )}
+      </SectionCard>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  space: {backgroundColor: GLOBE_COLORS.space},
+  card: {marginTop: -CARD_OVERLAP, marginHorizontal: PAGE_PADDING},
+});
