@@ -8,6 +8,7 @@ import type {FlightSummary, ManualSchedule} from 'types/generated/api';
 import {
   createManualFlightSchema,
   type ManualFlightValues,
+  MISSING_TIME_TEXT,
   type ValidManualFlight,
 } from 'utils/flightForms';
 import {parseCruiseFl} from 'utils/flightInput';
@@ -68,7 +69,7 @@ export function useScheduleForm({
   async function saveValues(values: ValidManualFlight): Promise<void> {
     const shownArrivalTime = arrival?.time ?? values.arrivalTime;
     if (shownArrivalTime === null) {
-      setError('arrivalTime', {message: 'Choose the arrival time.'});
+      setError('arrivalTime', {message: MISSING_TIME_TEXT});
       return;
     }
     const schedule = {

@@ -13,7 +13,7 @@ import {
 const MAX_WEEKDAY_ONLY_DAYS = 6;
 const PHASES_WITHOUT_FORECAST: FlightPhase[] = ['arrivalUnconfirmed', 'landed', 'cancelled'];
 
-export interface RatedCardForecast extends Pick<ForecastOverview, 'bands' | 'stormCount'> {
+export interface RatedCardForecast extends Omit<ForecastOverview, 'overallMinutes'> {
   kind: 'rated';
   overall: Intensity;
   durationText: string;
@@ -63,7 +63,6 @@ export function getCardForecast(flight: FlightSummary, nowMs: number): CardForec
   const notes = [
     isPartial && 'Part of the route has no forecast',
     flight.forecastState === 'outdated' && 'From an earlier weather update',
-    isSampleData && 'Sample data',
   ].filter(note => note !== false);
-  return {kind: 'rated', overall, bands, stormCount, durationText, notes};
+  return {kind: 'rated', overall, bands, stormCount, isSampleData, durationText, notes};
 }

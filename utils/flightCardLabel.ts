@@ -7,6 +7,7 @@ import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
 import {formatAirportTime} from 'utils/time';
 import {formatCount} from 'utils/units';
 
+export const SAMPLE_DATA_TEXT = 'Sample data';
 export const SAVED_FOR_OFFLINE_TEXT = 'Saved for offline';
 
 export function formatOperator({operatedBy}: Pick<FlightSummary, 'operatedBy'>): string | null {
@@ -49,6 +50,7 @@ export function describeFlightCard(flight: FlightSummary, nowMs: number, isSaved
     detail?.text,
     detail?.highlight?.label,
     ...(forecast ? listForecastClauses(forecast) : []),
+    forecast?.kind === 'rated' && forecast.isSampleData && SAMPLE_DATA_TEXT,
     isSaved && SAVED_FOR_OFFLINE_TEXT,
   ]);
 }

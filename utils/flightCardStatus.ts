@@ -36,8 +36,11 @@ export function formatDepartureCountdown(flight: FlightSummary, nowMs: number): 
   return hasCountdown ? `${day}, in ${formatDuration(minutes)}` : day;
 }
 
-/** The elapsed share of the block time, from 0 to 1, while the flight is due to be en route. */
+/** The elapsed share of the block time, from 0 to 1, of a flight that is en route or landed. */
 export function computeFlightProgress(flight: FlightSummary, nowMs: number): number | undefined {
+  if (flight.status === 'landed') {
+    return 1;
+  }
   if (!EN_ROUTE_PHASES.includes(getFlightPhase(flight, nowMs))) {
     return undefined;
   }

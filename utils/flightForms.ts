@@ -6,6 +6,9 @@ import {getLocalTime, type LocalTime} from 'utils/localTime';
 import type {CalendarDate} from 'utils/time';
 import {z} from 'zod';
 
+const MISSING_AIRPORT_TEXT = 'Choose an airport.';
+export const MISSING_TIME_TEXT = 'Set a time.';
+
 /** The fields that every flight form has. */
 export interface FlightFormValues {
   flightNumber: string;
@@ -53,8 +56,8 @@ function createDateSchema(today: CalendarDate, savedDate?: CalendarDate): z.ZodS
 
 const routeSchema = z
   .object({
-    origin: requireValue<Airport>('Choose where you leave from.'),
-    destination: requireValue<Airport>('Choose where you land.'),
+    origin: requireValue<Airport>(MISSING_AIRPORT_TEXT),
+    destination: requireValue<Airport>(MISSING_AIRPORT_TEXT),
   })
   .refine(route => !isSameAirport(route.origin, route.destination), {
     error: ERROR_TEXT.sameAirport,
@@ -86,7 +89,8 @@ export function createLegSearchSchema(today: CalendarDate): z.ZodType<LegQuery, 
         ? {date: search.date, flightNumber: search.flightNumber}
         : {date: search.date, origin: search.origin.icao, destination: search.destination.icao},
     );
-  return z.custom<LegSearchValues>().pipe(querySchema);
+  // This step only types the input: the form holds the fields of both modes at once.
+  return z.preprocess((values: LegSearchValues) => values, querySchema);
 }
 
 /** `savedDate` stays valid after it has left the range, so that a past flight can be corrected. */
@@ -96,7 +100,7 @@ export function createManualFlightSchema(
 ): z.ZodType<ValidManualFlight, ManualFlightValues> {
   return routeSchema.safeExtend({
     date: createDateSchema(today, savedDate),
-    departureTime: requireValue<LocalTime>('Choose the departure time.'),
+    departureTime: requireValue<LocalTime>(MISSING_TIME_TEXT),
     arrivalTime: z.string().nullable(),
     flightNumber: allowBlank(parseFlightNumber, ERROR_TEXT.invalidFlightNumber),
     cruiseFl: allowBlank(parseCruiseFl, ERROR_TEXT.cruiseFlOutOfRange),

@@ -4,6 +4,8 @@ import {countMinutesBetween, formatDuration} from 'utils/time';
 
 const DEPARTING_SOON_MINUTES = 180;
 const MIN_SHOWN_DELAY_MINUTES = 5;
+// Further from the departure, an estimate only repeats the timetable.
+const LIVE_ESTIMATE_MINUTES = 24 * 60;
 
 /**
  * What a screen shows for a flight. The clock never implies a departure or a landing: when either
@@ -58,14 +60,16 @@ export function getFlightPhase(flight: FlightSummary, nowMs: number): FlightPhas
   return isSoon ? 'departingSoon' : 'upcoming';
 }
 
-function getPunctualityChip({schedDep, estDep}: FlightSummary): StatusChip {
-  if (estDep === null) {
-    return {label: 'Scheduled', tone: 'neutral'};
+function getPunctualityChip({schedDep, estDep}: FlightSummary, nowMs: number): StatusChip {
+  const delayMinutes = countMinutesBetween(schedDep, estDep ?? schedDep);
+  if (delayMinutes >= MIN_SHOWN_DELAY_MINUTES) {
+    return {label: `Delayed ${formatDuration(delayMinutes)}`, tone: 'moderate'};
   }
-  const delayMinutes = countMinutesBetween(schedDep, estDep);
-  return delayMinutes >= MIN_SHOWN_DELAY_MINUTES
-    ? {label: `Delayed ${formatDuration(delayMinutes)}`, tone: 'moderate'}
-    : {label: 'On time', tone: 'smooth'};
+  const hasLiveEstimate =
+    estDep !== null && countMinutesBetween(nowMs, estDep) <= LIVE_ESTIMATE_MINUTES;
+  return hasLiveEstimate
+    ? {label: 'On time', tone: 'smooth'}
+    : {label: 'Scheduled', tone: 'neutral'};
 }
 
 export function getStatusChip(flight: FlightSummary, nowMs: number): StatusChip {
@@ -74,5 +78,5 @@ export function getStatusChip(flight: FlightSummary, nowMs: number): StatusChip 
     return {label: 'No live status', tone: 'neutral'};
   }
   const isBeforeBoarding = phase === 'upcoming' || phase === 'departingSoon';
-  return isBeforeBoarding ? getPunctualityChip(flight) : CHIP_BY_PHASE[phase];
+  return isBeforeBoarding ? getPunctualityChip(flight, nowMs) : CHIP_BY_PHASE[phase];
 }

@@ -1,11 +1,14 @@
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz';
 import {type CalendarDate, formatAirportTime, HOUR_MS, type Instant} from 'utils/time';
 
 /** "19:20": a wall-clock time without a date or a time zone. */
 export type LocalTime = string;
 
+/** The time that `formatAirportTime` shows, on the 24-hour clock. */
 export function getLocalTime(instant: Instant, timeZone: string): LocalTime {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  const [hours, minutes = '', period] = formatAirportTime(instant, timeZone).split(/[: ]/);
+  const hourOfDay = (Number(hours) % 12) + (period === 'PM' ? 12 : 0);
+  return `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
 }
 
 /** An instant whose time in UTC is `time`, for APIs that accept no time without a date. */

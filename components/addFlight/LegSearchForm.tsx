@@ -36,6 +36,7 @@ interface LegSearchFormProps {
 export function LegSearchForm({onEnterManually}: LegSearchFormProps): ReactNode {
   const {form, values, today, isValid, search, submitForm} = useLegSearchForm();
   const {mode} = values;
+  const hasHint = !form.formState.errors.date && !isValid;
   const enterManually = (): void => onEnterManually(values);
 
   const fields = (
@@ -80,7 +81,7 @@ export function LegSearchForm({onEnterManually}: LegSearchFormProps): ReactNode 
           emphasis="plain"
           onPress={enterManually}
         />
-        {!isValid && <EmptyState {...MODE_HINTS[mode]} />}
+        {hasHint && <EmptyState {...MODE_HINTS[mode]} />}
       </>
     );
 

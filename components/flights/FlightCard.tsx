@@ -55,7 +55,7 @@ export function FlightCard({flight, nowMs, onPress}: FlightCardProps): ReactNode
         {phaseDetail && <FlightPhaseRow phase={phase} {...phaseDetail} />}
         {forecast && <FlightForecastRow forecast={forecast} />}
         <FlightCardFootnotes
-          notes={forecast?.kind === 'rated' ? forecast.notes : []}
+          isSampleData={forecast?.kind === 'rated' && forecast.isSampleData}
           isSaved={hasSavedMark}
         />
       </PressableArea>

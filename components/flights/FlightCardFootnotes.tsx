@@ -2,32 +2,31 @@ import {Icon} from 'components/core/Icon';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SAVED_FOR_OFFLINE_TEXT} from 'utils/flightCardLabel';
-import {joinWithDots} from 'utils/text';
+import {SAMPLE_DATA_TEXT, SAVED_FOR_OFFLINE_TEXT} from 'utils/flightCardLabel';
 
 interface FlightCardFootnotesProps {
-  notes: string[];
   isSaved: boolean;
+  isSampleData: boolean;
 }
 
-export function FlightCardFootnotes({notes, isSaved}: FlightCardFootnotesProps): ReactNode {
-  if (notes.length === 0 && !isSaved) {
+export function FlightCardFootnotes({isSaved, isSampleData}: FlightCardFootnotesProps): ReactNode {
+  if (!isSaved && !isSampleData) {
     return null;
   }
   return (
     <View style={styles.row}>
-      {notes.length > 0 && (
-        <AppText variant="caption" color="secondary" style={styles.text}>
-          {joinWithDots(...notes)}
-        </AppText>
-      )}
       {isSaved && (
         <View style={styles.savedMark}>
           <Icon name="checkmark-circle-outline" size={14} color="secondary" />
-          <AppText variant="caption" color="secondary" style={styles.text}>
+          <AppText variant="caption" color="secondary">
             {SAVED_FOR_OFFLINE_TEXT}
           </AppText>
         </View>
+      )}
+      {isSampleData && (
+        <AppText variant="caption" color="secondary">
+          {SAMPLE_DATA_TEXT}
+        </AppText>
       )}
     </View>
   );
@@ -39,9 +38,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
-    rowGap: 4,
     marginVertical: -2,
   },
-  savedMark: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  text: {flexShrink: 1},
+  savedMark: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 2},
 });

@@ -13,6 +13,17 @@ const UNRATED_ICONS: Record<UnratedCardForecast['kind'], IconName> = {
   unavailable: 'help-circle-outline',
 };
 
+function ForecastNote({icon, text}: {icon: IconName; text: string}): ReactNode {
+  return (
+    <View style={styles.iconLine}>
+      <Icon name={icon} size={18} color="secondary" />
+      <AppText variant="detail" color="secondary" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 function StormCount({count}: {count: number | null}): ReactNode {
   if (count === null) {
     return (
@@ -37,12 +48,7 @@ export function FlightForecastRow({forecast}: {forecast: CardForecast}): ReactNo
     return (
       <>
         <Separator />
-        <View style={styles.iconLine}>
-          <Icon name={UNRATED_ICONS[forecast.kind]} size={18} color="secondary" />
-          <AppText variant="detail" color="secondary" style={styles.text}>
-            {forecast.text}
-          </AppText>
-        </View>
+        <ForecastNote icon={UNRATED_ICONS[forecast.kind]} text={forecast.text} />
       </>
     );
   }
@@ -56,6 +62,9 @@ export function FlightForecastRow({forecast}: {forecast: CardForecast}): ReactNo
         </AppText>
         <StormCount count={forecast.stormCount} />
       </View>
+      {forecast.notes.map(note => (
+        <ForecastNote key={note} icon="information-circle-outline" text={note} />
+      ))}
     </>
   );
 }

@@ -13,6 +13,8 @@ import {
   getAirportDate,
 } from 'utils/time';
 
+const TIME_MAX_FONT_SCALE = 1.6;
+
 export interface RouteStop {
   airport: Airport;
   at: string;
@@ -20,32 +22,35 @@ export interface RouteStop {
   scheduledAt?: string;
 }
 
-interface StopColumnProps extends RouteStop {
-  align: 'left' | 'right';
-  dayOffset?: number;
-}
+type Alignment = 'left' | 'right';
 
-function StopColumn({
-  airport,
-  at,
-  scheduledAt = at,
-  align,
-  dayOffset = 0,
-}: StopColumnProps): ReactNode {
-  const time = formatAirportTime(at, airport.timeZone);
-  const scheduledTime = formatAirportTime(scheduledAt, airport.timeZone);
+function AirportColumn({airport, align}: {airport: Airport; align: Alignment}): ReactNode {
   return (
-    <View style={styles.stop}>
+    <View style={styles.airport}>
       <AppText variant="display" align={align}>
         {airport.iata}
       </AppText>
       <AppText variant="detail" color="secondary" align={align} numberOfLines={2}>
         {airport.city}
       </AppText>
-      <AppText variant="bodyStrong" align={align} maxScale={1.6}>
+    </View>
+  );
+}
+
+interface StopTimeProps extends RouteStop {
+  align: Alignment;
+  dayOffset?: number;
+}
+
+function StopTime({airport, at, scheduledAt = at, align, dayOffset = 0}: StopTimeProps): ReactNode {
+  const time = formatAirportTime(at, airport.timeZone);
+  const scheduledTime = formatAirportTime(scheduledAt, airport.timeZone);
+  return (
+    <View style={[styles.times, align === 'right' && styles.mirrored]}>
+      <AppText variant="bodyStrong" align={align} maxScale={TIME_MAX_FONT_SCALE}>
         {time}
         {dayOffset !== 0 && (
-          <AppText variant="captionStrong" color="secondary" maxScale={1.6}>
+          <AppText variant="captionStrong" color="secondary" maxScale={TIME_MAX_FONT_SCALE}>
             {` ${formatDayOffset(dayOffset)}`}
           </AppText>
         )}
@@ -53,9 +58,9 @@ function StopColumn({
       {scheduledTime !== time && (
         <AppText
           aria-label={`Was ${scheduledTime}`}
-          variant="caption"
+          variant="detail"
           color="secondary"
-          align={align}
+          maxScale={TIME_MAX_FONT_SCALE}
           style={styles.struckThrough}>
           {scheduledTime}
         </AppText>
@@ -67,7 +72,7 @@ function StopColumn({
 interface RouteSummaryProps {
   departure: RouteStop;
   arrival: RouteStop;
-  /** The flown share, from 0 to 1, of a flight that is en route. */
+  /** The flown share, from 0 to 1, of a flight that has departed. */
   progress?: number;
 }
 
@@ -86,14 +91,18 @@ export function RouteSummary({departure, arrival, progress}: RouteSummaryProps):
   return (
     <View>
       <View style={styles.row}>
-        <StopColumn {...departure} align="left" />
+        <AirportColumn airport={departure.airport} align="left" />
         {!isLargeText && (
           <View style={styles.middle}>
             <RouteArc progress={progress} />
             {duration}
           </View>
         )}
-        <StopColumn {...arrival} align="right" dayOffset={dayOffset} />
+        <AirportColumn airport={arrival.airport} align="right" />
+      </View>
+      <View style={styles.row}>
+        <StopTime {...departure} align="left" />
+        <StopTime {...arrival} align="right" dayOffset={dayOffset} />
       </View>
       {isLargeText && duration}
     </View>
@@ -102,7 +111,9 @@ export function RouteSummary({departure, arrival, progress}: RouteSummaryProps):
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 2},
-  stop: {flex: 1, minWidth: 90},
+  airport: {flex: 1, minWidth: 90},
   middle: {flex: 1},
+  times: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6},
+  mirrored: {flexDirection: 'row-reverse'},
   struckThrough: {textDecorationLine: 'line-through'},
 });
