@@ -40,7 +40,7 @@ export function spellApproximateDuration(minutes: number): string {
   return `about ${roundedMinutes < 60 ? `${roundedMinutes} minutes` : formatDuration(roundedMinutes)}`;
 }
 
-export function joinSentences(...sentences: (string | null | undefined | false)[]): string {
+export function joinSentences(...sentences: (string | null)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
@@ -73,18 +73,18 @@ function describeSequel(followingGroups: PeriodGroup[]): string {
   return `Then ${INTENSITY_NOUNS[next.intensity]} for ${duration}${isSmoothAfter ? ', and smooth after that' : ending}.`;
 }
 
-/** The first bumpy patch of `groups`: how long, where, why, and what follows. */
-function describeNextPatch(groups: PeriodGroup[], opening: string): string | null {
+/** The first bumpy patch of `groups`: how long, why, and what follows. Empty without one. */
+function describeNextPatch(groups: PeriodGroup[], opening = ''): string {
   const index = groups.findIndex(isBumpy);
   const patch = groups[index];
   const segment = patch?.periods[0];
   if (!patch || !segment?.intensity) {
-    return null;
+    return '';
   }
   const duration = spellApproximateDuration(countMinutes(patch));
   const cause = segment.causeText === null ? '' : `, from ${segment.causeText}`;
   return joinSentences(
-    `${opening} ${duration} of ${INTENSITY_NOUNS[segment.intensity]}${cause}.`,
+    capitalizeText(`${opening}${INTENSITY_NOUNS[segment.intensity]} for ${duration}${cause}.`),
     describeSequel(groups.slice(index + 1)),
   );
 }
@@ -98,19 +98,16 @@ function describeSmoothAir(remainingMinutes: number, laterGroups: PeriodGroup[])
       text: `${capitalizeText(remaining)} to go. A few small bumps are normal on any flight.`,
     };
   }
-  const isPatchNear = isBumpy(next) && remainingMinutes <= BUMP_NOTICE_MINUTES;
-  const subject = next.intensity === 'rough' ? 'Rough air' : 'Bumps';
-  const isGapNext = next.intensity === null;
-  return {
-    headline: isPatchNear
-      ? `${subject} expected in ${remaining}`
-      : `Looking smooth for ${remaining}`,
-    text: joinSentences(
-      isGapNext &&
-        `After that, we have no forecast for ${spellApproximateDuration(countMinutes(next))}.`,
-      describeNextPatch(laterGroups, isGapNext ? 'Later, expect' : 'Next, expect'),
-    ),
-  };
+  if (isBumpy(next) && remainingMinutes <= BUMP_NOTICE_MINUTES) {
+    const subject = next.intensity === 'rough' ? 'Rough air' : 'Bumps';
+    return {headline: `${subject} expected in ${remaining}`, text: describeNextPatch(laterGroups)};
+  }
+  const headline = `Looking smooth for ${remaining}`;
+  if (isBumpy(next)) {
+    return {headline, text: describeNextPatch(laterGroups, 'Next, ')};
+  }
+  const gapText = `After that, we have no forecast for ${spellApproximateDuration(countMinutes(next))}.`;
+  return {headline, text: joinSentences(gapText, describeNextPatch(laterGroups, 'Later, '))};
 }
 
 function describeGap(remainingMinutes: number, laterGroups: PeriodGroup[]): RideOutlook {
@@ -120,7 +117,7 @@ function describeGap(remainingMinutes: number, laterGroups: PeriodGroup[]): Ride
       laterGroups.length > 0
         ? `How it will feel is unknown for ${spellApproximateDuration(remainingMinutes)}.`
         : 'How it will feel is unknown from here to landing.',
-      describeNextPatch(laterGroups, 'Later, expect'),
+      describeNextPatch(laterGroups, 'Later, '),
     ),
   };
 }
@@ -132,7 +129,7 @@ export function describeRide(forecast: Forecast, elapsedMinutes: number): RideOu
   );
   if (!current) {
     return {
-      headline: 'This is the end of the forecast',
+      headline: 'That’s as far as the forecast goes',
       text: 'Flights often take a little longer than planned, because of winds or a wait for the runway. Your crew has the latest arrival time.',
     };
   }

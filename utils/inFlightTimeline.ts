@@ -7,6 +7,7 @@ import {HOUR_MS, MINUTE_MS} from 'utils/time';
 const EARLY_DEPARTURE_MINUTES = 15;
 /** A delay after the phone went offline can keep a flight going this long past its estimate. */
 const MAX_OVERRUN_HOURS = 6;
+const MAX_GROUND_DELAY_HOURS = 3;
 const UNDERWAY_STATUSES: FlightStatus[] = ['departed', 'airborne', 'diverted'];
 
 /** A takeoff time that the user set. It never leaves the device. */
@@ -54,6 +55,11 @@ export function hasInFlightView(flight: FlightSummary, takeoff: Takeoff, nowMs: 
   const endMs = takeoff.atMs + flight.blockMinutes * MINUTE_MS + MAX_OVERRUN_HOURS * HOUR_MS;
   const isUnderway = takeoff.source !== 'estimate' || UNDERWAY_STATUSES.includes(flight.status);
   return (isUnderway || nowMs >= startMs) && nowMs < endMs;
+}
+
+/** True while the plane may still be on the ground. A later takeoff is set by an adjustment. */
+export function canMarkTakeoff(takeoff: Takeoff, nowMs: number): boolean {
+  return takeoff.source === 'estimate' && nowMs < takeoff.atMs + MAX_GROUND_DELAY_HOURS * HOUR_MS;
 }
 
 export function locateOnTimeline(

@@ -7,10 +7,10 @@ import {formatDuration} from 'utils/time';
 export const STORM_MARK_SIZE = 24;
 
 const MARK_GAP = 3;
-const LABEL_GAP = 6;
+const LABEL_GAP = 4;
 /** An upper estimate for the digits and letters of a caption at a font scale of 1. */
 const CHARACTER_WIDTH = 6.4;
-const TICK_STEPS_MINUTES = [5, 10, 15, 30, 60, 120, 180, 240, 360];
+const TICK_STEPS_MINUTES = [10, 15, 30, 60, 120, 180, 240, 360];
 const MAX_TICK_INTERVAL_COUNT = 5.5;
 
 export interface ChartLabel {
@@ -19,7 +19,7 @@ export interface ChartLabel {
   width: number;
 }
 
-function clampCenter(x: number, itemWidth: number, chartWidth: number): number {
+export function clampCenter(x: number, itemWidth: number, chartWidth: number): number {
   return Math.min(Math.max(x, itemWidth / 2), chartWidth - itemWidth / 2);
 }
 
@@ -44,14 +44,16 @@ export function layOutStormMarks(forecast: Forecast, width: number): number[] {
   return centers;
 }
 
-/** The duration over the longest of the strongest patches, unless a storm mark is there. */
+/** The duration over the longest of the strongest patches ahead, unless a storm mark is there. */
 export function layOutPeakLabel(
   forecast: Forecast,
   width: number,
   fontScale: number,
+  elapsedMinutes = 0,
 ): ChartLabel | null {
   const [patch] = groupByIntensity(listPeriods(forecast))
     .filter(group => isBumpy(group) && group.intensity === forecast.overall)
+    .filter(group => group.endMin > elapsedMinutes)
     .sort((first, second) => countMinutes(second) - countMinutes(first));
   if (!patch) {
     return null;
@@ -69,16 +71,27 @@ export function layOutAxisLabels(
   fontScale: number,
 ): ChartLabel[] {
   const {airborneMinutes} = forecast;
-  const stepMinutes =
-    TICK_STEPS_MINUTES.find(step => airborneMinutes / step <= MAX_TICK_INTERVAL_COUNT) ?? Infinity;
   const labels = [
     createLabel('Takeoff', 0, width, fontScale),
     createLabel('Landing', width, width, fontScale),
   ];
-  for (let minute = stepMinutes; minute < airborneMinutes; minute += stepMinutes) {
+
+  function createTick(minute: number): ChartLabel {
     const x = convertMinuteToX(minute, forecast, width);
-    const tick = createLabel(formatDuration(minute), x, width, fontScale);
-    if (!labels.some(label => isOverlapping(label, tick.x, tick.width))) {
+    return createLabel(formatDuration(minute), x, width, fontScale);
+  }
+
+  function hasRoom(tick: ChartLabel): boolean {
+    return !labels.some(label => isOverlapping(label, tick.x, tick.width));
+  }
+
+  const stepMinutes =
+    TICK_STEPS_MINUTES.find(
+      step => airborneMinutes / step <= MAX_TICK_INTERVAL_COUNT && hasRoom(createTick(step)),
+    ) ?? Infinity;
+  for (let minute = stepMinutes; minute < airborneMinutes; minute += stepMinutes) {
+    const tick = createTick(minute);
+    if (hasRoom(tick)) {
       labels.push(tick);
     }
   }

@@ -6,9 +6,11 @@ export const CRUISE_Y = 14;
 export const GROUND_Y = 92;
 
 const SIDE_MARGIN = 6;
-const HALF_WAVELENGTH = 4;
+const HALF_WAVELENGTH = 5;
 const RAMP_STEP_COUNT = 6;
-const WAVE_AMPLITUDES: Record<Intensity, number> = {smooth: 0, light: 1.8, moderate: 3.6, rough: 6};
+/** Terrain has one scale on every flight, so that it does not loom over a low one. */
+const TERRAIN_SCALE_FT = 40_000;
+const WAVE_AMPLITUDES: Record<Intensity, number> = {smooth: 0, light: 1.6, moderate: 3.6, rough: 6};
 
 export interface Point {
   x: number;
@@ -31,10 +33,8 @@ export function convertMinuteToX(minute: number, forecast: Forecast, width: numb
   return SIDE_MARGIN + (minute / forecast.airborneMinutes) * (width - 2 * SIDE_MARGIN);
 }
 
-/** The sine rounds the top of the climb and of the descent. */
-function convertAltitudeToY(altitudeFt: number, peakAltitudeFt: number): number {
-  const share = Math.min(Math.max(altitudeFt / peakAltitudeFt, 0), 1);
-  return GROUND_Y - Math.sin((share * Math.PI) / 2) * (GROUND_Y - CRUISE_Y);
+function convertHeightShareToY(share: number): number {
+  return GROUND_Y - Math.max(share, 0) * (GROUND_Y - CRUISE_Y);
 }
 
 /** The point of `line` at `position`, where `positions` holds an ascending value per vertex. */
@@ -53,8 +53,9 @@ export function findPointAtX(line: Point[], x: number): Point {
   return interpolatePoint(line, positions, x);
 }
 
-function buildAltitudeLine(forecast: Forecast, width: number, peakAltitudeFt: number): Point[] {
+function buildAltitudeLine(forecast: Forecast, width: number, groundFt: number): Point[] {
   const {atMin, altitudeFt} = forecast.profile;
+  const rangeFt = Math.max(1, Math.max(...altitudeFt) - groundFt);
   return atMin.flatMap((minute, index) => {
     const altitude = altitudeFt[index] ?? 0;
     const durationMinutes = minute - (atMin[index - 1] ?? minute);
@@ -62,9 +63,11 @@ function buildAltitudeLine(forecast: Forecast, width: number, peakAltitudeFt: nu
     const stepCount = climbFt === 0 ? 1 : RAMP_STEP_COUNT;
     return Array.from({length: stepCount}, (_, stepIndex) => {
       const remainingShare = 1 - (stepIndex + 1) / stepCount;
+      const heightShare = (altitude - remainingShare * climbFt - groundFt) / rangeFt;
       return {
         x: convertMinuteToX(minute - remainingShare * durationMinutes, forecast, width),
-        y: convertAltitudeToY(altitude - remainingShare * climbFt, peakAltitudeFt),
+        // The sine rounds the top of the climb and of the descent.
+        y: convertHeightShareToY(Math.sin((heightShare * Math.PI) / 2)),
       };
     });
   });
@@ -120,11 +123,11 @@ function buildWavePath(line: Point[], amplitude: number): string {
 
 export function buildProfileShapes(forecast: Forecast, width: number): ProfileShapes {
   const {atMin, altitudeFt, terrainFt} = forecast.profile;
-  const peakAltitudeFt = Math.max(1, ...altitudeFt);
-  const altitudeLine = buildAltitudeLine(forecast, width, peakAltitudeFt);
+  const groundFt = Math.min(...altitudeFt);
+  const altitudeLine = buildAltitudeLine(forecast, width, groundFt);
   const terrainLine = atMin.map((minute, index) => ({
     x: convertMinuteToX(minute, forecast, width),
-    y: convertAltitudeToY(terrainFt[index] ?? 0, peakAltitudeFt),
+    y: convertHeightShareToY(((terrainFt[index] ?? groundFt) - groundFt) / TERRAIN_SCALE_FT),
   }));
   const sections = groupByIntensity(listPeriods(forecast)).map(({startMin, endMin, intensity}) => {
     const startX = convertMinuteToX(startMin, forecast, width);

@@ -45,7 +45,7 @@ export function ForecastSummaryCard({forecast, hasChart}: ForecastSummaryCardPro
       </View>
       {hasChart && <TurbulenceProfileChart forecast={forecast} />}
       <Separator />
-      {forecast.overall !== null && <StatRow stats={totals} />}
+      {totals.length > 1 && <StatRow stats={totals} />}
       <AppText variant="caption" color="secondary">
         {describeCruiseAltitude(forecast)}
       </AppText>

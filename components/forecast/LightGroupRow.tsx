@@ -25,20 +25,21 @@ export function LightGroupRow({group}: {group: PeriodGroup}): ReactNode {
       <PressableArea
         aria-label={`${name} for ${duration}, ${describeStartTime(group)}. ${text}`}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}>
-        <ListRow
-          title={joinWithDots(name, duration)}
-          subtitle={formatMinuteRange(group)}
-          leading={
-            <IconTile tone="light">
-              <IntensityGlyph intensity="light" />
-            </IconTile>
-          }
-          trailing={
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
-          }>
-          <AppText variant="detail">{text}</AppText>
-        </ListRow>
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}>
+        <View style={styles.summary}>
+          <ListRow
+            title={joinWithDots(name, duration)}
+            subtitle={formatMinuteRange(group)}
+            leading={
+              <IconTile tone="light">
+                <IntensityGlyph intensity="light" />
+              </IconTile>
+            }>
+            <AppText variant="detail">{text}</AppText>
+          </ListRow>
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
       </PressableArea>
       {isExpanded &&
         group.periods.map(period => (
@@ -52,5 +53,7 @@ export function LightGroupRow({group}: {group: PeriodGroup}): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  toggle: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  summary: {flex: 1},
   member: {marginLeft: 16},
 });

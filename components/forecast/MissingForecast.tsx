@@ -39,8 +39,8 @@ function NotOpenState({flight}: {flight: FlightSummary}): ReactNode {
   return (
     <EmptyState
       icon="calendar-outline"
-      title={`Forecast available from ${date}`}
-      text={`It opens at ${time} in ${city}. Any earlier, weather models can’t tell where the bumps will be.`}
+      title={`Forecast available from ${date.replaceAll(' ', '\u00A0')}`}
+      text={`It opens at ${time} in ${city}. Before that, it’s too early for weather models to tell where the bumps will be.`}
       action={{
         label: 'How the forecast works',
         onPress: () => navigation.navigate('Article', {articleId: 'forecastMethod'}),

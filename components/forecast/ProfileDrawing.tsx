@@ -4,6 +4,7 @@ import Svg, {Defs, Line, LinearGradient, Path, Rect, Stop} from 'react-native-sv
 import {useTheme} from 'theme/useTheme';
 import type {Forecast} from 'types/generated/api';
 import {INTENSITIES} from 'utils/forecastPeriods';
+import {clampCenter} from 'utils/profileLabels';
 import {
   buildProfileShapes,
   convertMinuteToX,
@@ -18,14 +19,14 @@ const PLANE_SIZE = 24;
 /** In drawing order, so that a short strong patch is never covered by its neighbors. */
 const LAYER_TONES = ['neutral', ...INTENSITIES] as const;
 
-/** Dims the part that is behind the plane, and draws the plane with its nose at `position`. */
-function PlaneMarker({position}: {position: Point}): ReactNode {
+/** Dims the part that is behind the plane, and draws the plane at `position`. */
+function PlaneMarker({position, width}: {position: Point; width: number}): ReactNode {
   const theme = useTheme();
   return (
     <>
       <Rect width={position.x} height={HEIGHT} fill={theme.surface} opacity={0.6} />
       <PlaneShape
-        x={Math.max(position.x - PLANE_SIZE / 2, PLANE_SIZE / 2)}
+        x={clampCenter(position.x, PLANE_SIZE, width)}
         y={Math.min(position.y, HEIGHT - PLANE_SIZE / 2)}
         size={PLANE_SIZE}
         color={theme.text}
@@ -95,6 +96,7 @@ export function ProfileDrawing({forecast, width, elapsedMinutes}: ProfileDrawing
       ))}
       {elapsedMinutes !== undefined && (
         <PlaneMarker
+          width={width}
           position={findPointAtX(altitudeLine, convertMinuteToX(elapsedMinutes, forecast, width))}
         />
       )}

@@ -47,7 +47,7 @@ export function TurbulenceProfileChart({
   const width = useCardContentWidth();
   const fontScale = Math.min(useFontScale(), MAX_LABEL_SCALE);
   const markCenters = layOutStormMarks(forecast, width);
-  const peakLabel = layOutPeakLabel(forecast, width, fontScale);
+  const peakLabel = layOutPeakLabel(forecast, width, fontScale, elapsedMinutes);
   return (
     <View accessible role="img" aria-label={describeProfile(forecast)} style={styles.chart}>
       {(markCenters.length > 0 || peakLabel) && (

@@ -18,9 +18,6 @@ export function CalmingActions({bumpExplanation}: {bumpExplanation: RideOutlook}
     navigation.navigate('BreathingSession');
   }
 
-  const breatheButton = (
-    <ActionButton label="Breathe with me" icon="leaf" onPress={startBreathing} />
-  );
   return (
     <>
       <View style={styles.row}>
@@ -31,13 +28,15 @@ export function CalmingActions({bumpExplanation}: {bumpExplanation: RideOutlook}
             onPress={() => setIsExplanationOpen(true)}
           />
         </View>
-        <View style={styles.action}>{breatheButton}</View>
+        <View style={styles.action}>
+          <ActionButton label="Breathe with me" icon="leaf" onPress={startBreathing} />
+        </View>
       </View>
       {isExplanationOpen && (
         <BottomSheet title={bumpExplanation.headline} onDismiss={() => setIsExplanationOpen(false)}>
           <AppText color="secondary">{bumpExplanation.text}</AppText>
           <NoticeBanner icon="people" tone="smooth" text={CREW_RESPONSE_TEXT} />
-          {breatheButton}
+          <ActionButton label="Breathe through it" icon="leaf" onPress={startBreathing} />
           <DisclaimerFooter />
         </BottomSheet>
       )}

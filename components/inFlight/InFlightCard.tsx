@@ -20,6 +20,11 @@ import {
 import type {Takeoff, TimelinePosition} from 'utils/inFlightTimeline';
 import {describeNextStorm} from 'utils/nextStormText';
 
+/** Uses no-break spaces around numbers, so that a line never ends inside a duration. */
+function bindNumbersToUnits(text: string): string {
+  return text.replace(/ (\d+) /g, '\u00A0$1\u00A0');
+}
+
 function IconLine({icon, tone, text}: {icon: IconName; tone: Tone; text: string}): ReactNode {
   const isLargeText = useIsLargeText();
   return (
@@ -64,7 +69,7 @@ export function InFlightCard({
       </View>
       <View style={styles.outlook}>
         <AppText role="heading" variant="title">
-          {headline}
+          {bindNumbersToUnits(headline)}
         </AppText>
         <AppText color="secondary">{text}</AppText>
       </View>

@@ -2,13 +2,14 @@ import {ActionButton} from 'components/content/ActionButton';
 import {InlineLink} from 'components/content/InlineLink';
 import {AdjustTakeoffSheet} from 'components/inFlight/AdjustTakeoffSheet';
 import {AppText} from 'components/text/AppText';
+import {useNow} from 'hooks/useNow';
 import {useRuntime} from 'hooks/useRuntime';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clearLocalTakeoff, saveLocalTakeoff} from 'stores/takeoffStore';
 import type {FlightSummary} from 'types/generated/api';
 import {describeTakeoffBasis} from 'utils/inFlightText';
-import type {Takeoff} from 'utils/inFlightTimeline';
+import {canMarkTakeoff, type Takeoff} from 'utils/inFlightTimeline';
 
 interface TakeoffControlsProps {
   flight: FlightSummary;
@@ -18,6 +19,7 @@ interface TakeoffControlsProps {
 /** Lets the user set the takeoff time, which a phone in airplane mode cannot learn. */
 export function TakeoffControls({flight, takeoff}: TakeoffControlsProps): ReactNode {
   const {clock} = useRuntime().services;
+  const nowMs = useNow();
   const [isAdjusting, setIsAdjusting] = useState(false);
 
   function saveTakeoff(atMs: number): void {
@@ -38,7 +40,7 @@ export function TakeoffControls({flight, takeoff}: TakeoffControlsProps): ReactN
         </AppText>
         <InlineLink label="Adjust" onPress={() => setIsAdjusting(true)} />
       </View>
-      {takeoff.source === 'estimate' && (
+      {canMarkTakeoff(takeoff, nowMs) && (
         <ActionButton
           label="We’ve just taken off"
           icon="airplane"
