@@ -1,5 +1,7 @@
 // Without this, jest-expo replaces `fetch` with a stub and no request reaches the test server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// The automatic cleanup yields first, so timers fire outside `act`. test/setup.ts replaces it.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 // A zone far from UTC exposes code that formats in the device's zone instead of the airport's.
 process.env.TZ = 'Pacific/Auckland';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -15,3 +15,4 @@ setUpTests();
 configure({asyncUtilTimeout: 20_000});
 
 beforeEach(() => AsyncStorage.clear());
+afterEach(cleanupAsync);

@@ -20,7 +20,7 @@ export function TopBar({title, isModal, actions}: TopBarProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {paddingTop: insets.top + 4}]}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.back]}>
         <IconControl
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
@@ -44,7 +44,9 @@ export function TopBar({title, isModal, actions}: TopBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingBottom: 4},
-  side: {flexDirection: 'row', flexGrow: 1, minWidth: MIN_TOUCH_SIZE},
+  // Equal sides center the title. The left one gives way before a long title is cut.
+  side: {flexDirection: 'row', flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE},
+  back: {flexShrink: 1000, minWidth: MIN_TOUCH_SIZE},
   actions: {justifyContent: 'flex-end'},
   title: {flexShrink: 1},
 });

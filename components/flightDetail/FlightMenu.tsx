@@ -2,15 +2,12 @@ import {BottomSheet} from 'components/content/BottomSheet';
 import {IconTile} from 'components/content/IconTile';
 import {ListRow} from 'components/content/ListRow';
 import {Separator} from 'components/core/Separator';
-import {DeleteFlightSheet} from 'components/flights/DeleteFlightSheet';
+import {DELETE_FLIGHT_TITLE, DeleteFlightPrompt} from 'components/flights/DeleteFlightSheet';
 import {useRootNavigation} from 'hooks/useRootNavigation';
-import {type ReactNode, useEffect, useState} from 'react';
-import {Platform, View} from 'react-native';
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
 import {formatFlightNumber} from 'utils/flights';
-
-/** iOS does not present a modal while another one is being dismissed. */
-const MODAL_DISMISS_DURATION_MS = Platform.select({ios: 500, default: 0});
 
 interface FlightMenuProps {
   flight: FlightSummary;
@@ -21,14 +18,7 @@ interface FlightMenuProps {
 /** The actions on a flight, followed by the confirmation when the action is Delete. */
 export function FlightMenu({flight, onDeleted, onDismiss}: FlightMenuProps): ReactNode {
   const navigation = useRootNavigation();
-  const [step, setStep] = useState<'actions' | 'transition' | 'confirmation'>('actions');
-
-  useEffect(() => {
-    if (step === 'transition') {
-      const timeoutId = setTimeout(() => setStep('confirmation'), MODAL_DISMISS_DURATION_MS);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [step]);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function openEditor(screen: 'FlightNotifications' | 'EditSchedule'): void {
     onDismiss();
@@ -40,11 +30,13 @@ export function FlightMenu({flight, onDeleted, onDismiss}: FlightMenuProps): Rea
     navigation.navigate('BreathingSession');
   }
 
-  if (step === 'transition') {
-    return null;
-  }
-  if (step === 'confirmation') {
-    return <DeleteFlightSheet flight={flight} onDeleted={onDeleted} onDismiss={onDismiss} />;
+  // Both steps use one sheet, because iOS cannot present a modal while another is closing.
+  if (isConfirming) {
+    return (
+      <BottomSheet title={DELETE_FLIGHT_TITLE} onDismiss={onDismiss}>
+        <DeleteFlightPrompt flight={flight} onDeleted={onDeleted} onDismiss={onDismiss} />
+      </BottomSheet>
+    );
   }
   return (
     <BottomSheet title={formatFlightNumber(flight) ?? 'Your flight'} onDismiss={onDismiss}>
@@ -71,7 +63,7 @@ export function FlightMenu({flight, onDeleted, onDismiss}: FlightMenuProps): Rea
           title="Delete"
           titleColor="destructive"
           leading={<IconTile icon="trash" tone="destructive" />}
-          onPress={() => setStep('transition')}
+          onPress={() => setIsConfirming(true)}
         />
       </View>
     </BottomSheet>

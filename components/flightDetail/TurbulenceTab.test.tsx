@@ -1,4 +1,4 @@
-import {cleanupAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {createBandedForecast} from 'test/factories/forecastBands';
 import {createForecast, createStorm} from 'test/factories/forecasts';
@@ -20,9 +20,6 @@ function openAtMinute(elapsedMinutes, options) {
 }
 
 describe('TurbulenceTab', () => {
-  // The automatic cleanup yields first, which lets the timers of tabs and lists fire outside `act`.
-  afterEach(cleanupAsync);
-
   describe('forecast', () => {
     test('shows the rating with its duration, the summary, the chart and the footer', async () => {
       await openFlight();

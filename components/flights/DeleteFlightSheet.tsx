@@ -1,26 +1,24 @@
-import {ConfirmSheet} from 'components/content/ConfirmSheet';
+import {BottomSheet} from 'components/content/BottomSheet';
+import {ConfirmPrompt} from 'components/content/ConfirmPrompt';
 import {useDeleteFlight} from 'hooks/useDeleteFlight';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
 import {getArrivalAirport} from 'utils/flights';
 
-interface DeleteFlightSheetProps {
+export const DELETE_FLIGHT_TITLE = 'Delete this flight?';
+
+interface DeleteFlightProps {
   flight: FlightSummary;
   onDeleted: () => void;
   onDismiss: () => void;
 }
 
-export function DeleteFlightSheet({
-  flight,
-  onDeleted,
-  onDismiss,
-}: DeleteFlightSheetProps): ReactNode {
+export function DeleteFlightPrompt({flight, onDeleted, onDismiss}: DeleteFlightProps): ReactNode {
   const deletion = useDeleteFlight(flight.id);
   const route = `${flight.origin.city} to ${getArrivalAirport(flight).city}`;
   const shareNote = flight.shareToken ? ' Its shared link will stop working.' : '';
   return (
-    <ConfirmSheet
-      title="Delete this flight?"
+    <ConfirmPrompt
       text={`${route} will be removed from Lullwing, with its forecast.${shareNote}`}
       action={{
         label: 'Delete flight',
@@ -30,5 +28,13 @@ export function DeleteFlightSheet({
       error={deletion.error}
       onDismiss={onDismiss}
     />
+  );
+}
+
+export function DeleteFlightSheet(props: DeleteFlightProps): ReactNode {
+  return (
+    <BottomSheet title={DELETE_FLIGHT_TITLE} onDismiss={props.onDismiss}>
+      <DeleteFlightPrompt {...props} />
+    </BottomSheet>
   );
 }

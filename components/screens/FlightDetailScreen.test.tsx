@@ -1,4 +1,4 @@
-import {act, cleanupAsync, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Linking, Platform} from 'react-native';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {startWithStubApi} from 'test/support/startWithStubApi';
@@ -24,9 +24,6 @@ function findSelectedTab(name) {
 }
 
 describe('FlightDetailScreen', () => {
-  // The automatic cleanup yields first, which lets the timers of tabs and lists fire outside `act`.
-  afterEach(cleanupAsync);
-
   describe('header', () => {
     test('shows the date and the route summary on the Turbulence tab', async () => {
       await openFlight();
