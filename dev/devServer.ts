@@ -51,8 +51,10 @@ export class DevServer {
   }
 }
 
-export async function startDevServer(): Promise<DevServer> {
-  const serverProcess = spawn('.venv/bin/python', ['-m', 'dev.temporary_server'], {
+/** With `hasWorker`, tasks run in a Celery worker, so a control returns before they finish. */
+export async function startDevServer({hasWorker = false} = {}): Promise<DevServer> {
+  const options = hasWorker ? ['--worker'] : [];
+  const serverProcess = spawn('.venv/bin/python', ['-m', 'dev.temporary_server', ...options], {
     cwd: 'server',
     env: {...process.env, WEATHER_INPUT_URL: '', OBSERVATION_INPUT_URL: ''},
   });

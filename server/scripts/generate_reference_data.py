@@ -23,6 +23,7 @@ from scipy.ndimage import distance_transform_edt
 from lullwing.domain.airport import Airport
 from lullwing.domain.geodesy import Position, compute_distance_km
 from lullwing.reference.data_files import DATA_DIRECTORY, read_rows
+from lullwing.reference.land import LAND_UNITS_PER_DEGREE
 
 type Record = dict[str, Any]
 
@@ -40,6 +41,8 @@ GRID_CELLS_PER_DEGREE = 4
 MAX_RANGE_SCALE_RANK = 4
 RANGE_MARGIN_DEG = 0.75
 COUNTRIES_WITH_STATES = {"AU", "CA", "US"}
+LAND_TOLERANCE_DEG = 0.01
+MAX_LAND_EDGE_DEG = 0.5
 WATER_WITHOUT_ARTICLE_PATTERN = r"^Lake |( Lake| Bay| Inlet| Sound)$"
 
 
@@ -199,6 +202,23 @@ def write_name_grid(filename: str, shapes: Iterable[tuple[str, Any]], margin_deg
     np.savez_compressed(DATA_DIRECTORY / filename, names=names, indices=indices)
 
 
+def write_land_rings(node_modules: Path, natural_earth: Path) -> None:
+    """Write the outlines of countries and states, as differences between consecutive vertices."""
+    cultural = natural_earth / "cultural"
+    countries = read_features(node_modules, cultural / "ne_50m_admin_0_countries_lakes")
+    states = read_features(node_modules, cultural / "ne_50m_admin_1_states_provinces_lakes")
+    lands = [land for land in countries if land["iso_a2"] not in COUNTRIES_WITH_STATES]
+    lands += [land for land in states if land["iso_a2"] in COUNTRIES_WITH_STATES]
+    rings = shapely.get_rings(shapely.get_parts([land["geometry"] for land in lands]))
+    rings = shapely.segmentize(shapely.simplify(rings, LAND_TOLERANCE_DEG), MAX_LAND_EDGE_DEG)
+    vertices = np.round(shapely.get_coordinates(rings) * LAND_UNITS_PER_DEGREE).astype(np.int16)
+    np.savez_compressed(
+        DATA_DIRECTORY / "land.npz",
+        deltas=np.diff(vertices.T, prepend=np.int16(0)),
+        vertex_counts=shapely.get_num_coordinates(rings),
+    )
+
+
 def write_rows(filename: str, rows: Iterable[tuple[object, ...]]) -> None:
     with (DATA_DIRECTORY / filename).open("w", encoding="utf-8", newline="") as file:
         csv.writer(file, lineterminator="\n").writerows(rows)
@@ -214,6 +234,7 @@ def main() -> None:
     write_rows("cities.csv", build_city_rows(sources[0]))
     write_name_grid("regions.npz", build_region_shapes(*sources), margin_deg=np.inf)
     write_name_grid("ranges.npz", build_range_shapes(*sources), RANGE_MARGIN_DEG)
+    write_land_rings(*sources)
 
 
 if __name__ == "__main__":

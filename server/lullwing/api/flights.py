@@ -3,6 +3,7 @@
 A source call can take seconds, so a view commits before it, and holds no connection or lock.
 """
 
+from datetime import datetime
 from uuid import UUID
 
 from flask import Blueprint
@@ -31,6 +32,7 @@ from lullwing.services.flights import (
     lock_flight,
     soft_delete_flight,
 )
+from lullwing.services.leg_store import load_legs
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.merge import confirm_active_legs, merge_guest_flights
 from lullwing.services.notifications import schedule_edited_flight, schedule_new_flights
@@ -98,8 +100,7 @@ def update_flight(flight_id: UUID, body: FlightChanges) -> FlightDetail:
     schedule_edited_flight(flight_id, now)
     db.session.commit()
     if body.schedule:
-        store_weather(flight.leg_id, compute_weather(flight.leg, now), now)
-        db.session.commit()
+        _rebuild_weather(flight.leg_id, now)
     announce_flight_changes([flight_id])
     return build_account_detail(flight, get_current_user(), now)
 
@@ -114,3 +115,10 @@ def delete_flight(flight_id: UUID) -> None:
     db.session.commit()
     announce_flight_changes([flight_id])
     announce_revoked_links([share_token])
+
+
+def _rebuild_weather(leg_id: UUID, now: datetime) -> None:
+    for leg in load_legs([leg_id]):
+        db.session.commit()
+        store_weather(leg_id, compute_weather(leg, now), now)
+        db.session.commit()

@@ -23,6 +23,7 @@ PUBLIC_ROUTES = {
     "GET /health",
     "GET /health/live",
     "GET /live/<token>",
+    "GET /static/live/<path:filename>",
 }
 
 
