@@ -1,6 +1,7 @@
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from 'theme/useFontScale';
 
 interface FlightCardHeaderProps {
   title: string;
@@ -18,12 +19,13 @@ export function FlightCardHeader({
   caption,
   trailing,
 }: FlightCardHeaderProps): ReactNode {
+  const separator = useIsLargeText() ? '\n' : ' · ';
   return (
     <View style={styles.header}>
       <View style={styles.text}>
         <AppText variant="detail" color="secondary">
           <AppText variant="detailStrong">{title}</AppText>
-          {` · ${detail}`}
+          {separator + detail}
         </AppText>
         {caption !== null && (
           <AppText variant="caption" color="secondary">

@@ -1,5 +1,7 @@
 import {enterText, pressButton, pressControl} from 'test/support/userActions';
 
+const PICKER_LABEL = 'Open picker';
+
 /** Chooses the airport with the IATA `code` in the field labeled "From" or "To". */
 export async function chooseAirport(label, code) {
   await pressButton(label);
@@ -9,10 +11,10 @@ export async function chooseAirport(label, code) {
 
 export async function chooseDate(date) {
   await pressControl('radio', 'Other day');
-  await enterText('Open picker', date);
+  await enterText(PICKER_LABEL, date);
 }
 
 export async function chooseTime(label, time) {
   await pressButton(label);
-  await enterText('Open picker', time);
+  await enterText(PICKER_LABEL, time);
 }
