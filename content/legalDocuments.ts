@@ -56,8 +56,7 @@ const TERMS: LegalDocument = {
 
 const PRIVACY: LegalDocument = {
   title: 'Privacy',
-  summary:
-    'Lullwing has no ads and no analytics of its own, and never asks for your location or your contacts.',
+  summary: 'Lullwing has no ads, and never asks for your location.',
   sections: [
     {
       heading: 'As a guest',
@@ -104,7 +103,7 @@ const PRIVACY: LegalDocument = {
 
 const CREDITS: LegalDocument = {
   title: 'Data credits',
-  summary: 'Lullwing is built on the work of others. None of them endorses it.',
+  summary: 'Lullwing is built on the work of many others.',
   sections: [
     {
       heading: 'Weather',

@@ -21,7 +21,10 @@ interface ProStatusText {
 /** `account` is null for a guest. */
 export function describeProStatus(account: Account | null): ProStatusText {
   if (!account || account.proStatus === 'none') {
-    return {label: null, text: 'The route map, live alerts, the full arrival report and more.'};
+    return {
+      label: null,
+      text: 'The route map with storms and winds, live alerts, your inbound plane and the full arrival report.',
+    };
   }
   if (account.proStatus === 'lifetime') {
     return {label: 'Lifetime', text: 'Yours for good, with nothing more to pay.'};

@@ -68,7 +68,7 @@ async function mergeGuestFlights(runtime: Runtime, accountId: string): Promise<M
 export function defineGuestMergeQuery(
   runtime: Runtime,
   accountId: string,
-): QueryDefinition<MergedFlightIds> & {staleTime: number; retry: boolean} {
+): QueryDefinition<MergedFlightIds> & {staleTime: number; retry: false} {
   return {
     queryKey: ['merge', accountId],
     queryFn: () => mergeGuestFlights(runtime, accountId),

@@ -10,8 +10,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import type {SignInCodeResult} from 'types/generated/api';
-
-const SECOND_MS = 1000;
+import {SECOND_MS} from 'utils/stopwatch';
 
 interface ResendCodeButtonProps {
   email: string;

@@ -16,7 +16,7 @@ const DAWN_PALETTE = {
 const DUSK_PALETTE = {
   sky: ['#050B18', '#122C5E', '#414F8C', '#A8799A', '#E0A58F'],
   sun: '#FBDDB4',
-  farCloud: '#3B447C99',
+  farCloud: '#66588CF2',
   nearCloud: '#1B2A50F2',
 } as const;
 const SKY_COLOR_LOCATIONS = [0, 0.45, 0.73, 0.87, 1] as const;
@@ -37,7 +37,7 @@ function CloudLayers({width}: {width: number}): ReactNode {
   const palette = theme.isDark ? DUSK_PALETTE : DAWN_PALETTE;
   return (
     <Svg width={width} height={CLOUD_HEIGHT} style={styles.clouds}>
-      <Circle cx={width / 4} cy={38} r={34} fill={palette.sun} />
+      <Circle cx={width * 0.3} cy={50} r={31} fill={palette.sun} />
       <G transform={`scale(${width / PATH_WIDTH} 1)`}>
         <Path d={FAR_CLOUD_PATH} fill={palette.farCloud} />
         <Path d={NEAR_CLOUD_PATH} fill={palette.nearCloud} />

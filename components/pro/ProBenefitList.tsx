@@ -16,21 +16,26 @@ const BENEFITS: {icon: IconName; title: string; text: string}[] = [
 ];
 
 export function ProBenefitList({isUnlocked}: {isUnlocked: boolean}): ReactNode {
-  return BENEFITS.map(({icon, title, text}) => (
-    <View key={title} accessible style={styles.row}>
-      <IconTile icon={icon} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" color="secondary">
-          {text}
-        </AppText>
-      </View>
-      {isUnlocked && <Icon name="checkmark-circle" color="smooth" />}
+  return (
+    <View style={styles.list}>
+      {BENEFITS.map(({icon, title, text}) => (
+        <View key={title} accessible style={styles.row}>
+          <IconTile icon={icon} />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="detail" color="secondary">
+              {text}
+            </AppText>
+          </View>
+          {isUnlocked && <Icon name="checkmark-circle" color="smooth" />}
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
+  list: {gap: 12, marginBottom: 6},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   text: {flex: 1},
 });

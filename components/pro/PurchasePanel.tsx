@@ -49,6 +49,7 @@ export function PurchasePanel(): ReactNode {
             icon="receipt-outline"
             text="Your payment went through, but we couldn’t confirm it yet. Pro unlocks as soon as we can, and you won’t pay again."
           />
+          <UnlockResult unlock={unlock} />
           <ActionButton
             label="Finish unlocking"
             isBusy={unlock.isPending}

@@ -6,7 +6,8 @@ import {getErrorText} from 'network/errors';
 import type {ReactNode} from 'react';
 import {BillingError} from 'services/billing';
 
-const PURCHASE_FAILURE_TEXT = 'The purchase didn’t go through, and you weren’t charged.';
+const PURCHASE_FAILURE_TEXT =
+  'The purchase didn’t go through, and you weren’t charged. You can try again.';
 
 /** Says why the last action left Pro locked. A cancelled purchase needs no message. */
 export function UnlockResult({unlock}: {unlock: UnlockMutation}): ReactNode {

@@ -19,7 +19,7 @@ export function PaywallScreen({navigation}: RootScreenProps<'Paywall'>): ReactNo
     return (
       <SkyPage header={<TopBar isModal />}>
         <AppText role="heading" variant="display" aria-live="polite">
-          You have Lullwing Pro
+          You have Lullwing&nbsp;Pro
         </AppText>
         <ProBenefitList isUnlocked />
         <NoticeBanner

@@ -18,9 +18,11 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactNo
   return (
     <SkyPage
       header={
-        <AppText variant="title" align="center" maxScale={1} style={{marginTop}}>
-          Lullwing
-        </AppText>
+        <View style={[styles.header, {marginTop}]}>
+          <AppText variant="title" align="center" maxScale={1}>
+            Lullwing
+          </AppText>
+        </View>
       }>
       <AppText role="heading" variant="display">
         {'Know the bumps\nbefore you board.'}
@@ -43,5 +45,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactNo
 }
 
 const styles = StyleSheet.create({
+  // In a shorter sky the trail would cross the name.
+  header: {minHeight: 200},
   actions: {gap: 6, marginTop: 20},
 });

@@ -1,7 +1,7 @@
 import {SAMPLE_LEG} from 'dev/sampleLegs';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 import {STORAGE_FORMAT_VERSION, STORAGE_KEYS, STORAGE_PREFIXES} from 'stores/storageKeys';
-import type {FlightCreateResult} from 'types/generated/api';
+import type {FlightDetail} from 'types/generated/api';
 
 const EMAIL = 'ada@example.com';
 const RESEND_TIME = '2027-07-15T15:45:00Z';
@@ -12,7 +12,7 @@ async function requestCode(driver: PreviewDriver, email = EMAIL): Promise<void> 
 }
 
 async function storeGuestFlight(driver: PreviewDriver): Promise<void> {
-  const {detail} = await driver.server.sendRequest<FlightCreateResult>('POST', '/guest/flights', {
+  const detail = await driver.server.sendRequest<FlightDetail>('POST', '/guest/flights', {
     leg: SAMPLE_LEG,
   });
   const encodeRecord = (value: object): string =>
