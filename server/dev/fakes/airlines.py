@@ -1,26 +1,24 @@
 """The airlines and aircraft of the fake timetable. The fleet data is invented."""
 
-# IATA code: ICAO code and name.
-AIRLINES = {
-    "AA": ("AAL", "American Airlines"),
-    "AS": ("ASA", "Alaska Airlines"),
-    "B6": ("JBU", "JetBlue"),
-    "BA": ("BAW", "British Airways"),
-    "CX": ("CPA", "Cathay Pacific"),
-    "DL": ("DAL", "Delta Air Lines"),
-    "EK": ("UAE", "Emirates"),
-    "LH": ("DLH", "Lufthansa"),
-    "MH": ("MAS", "Malaysia Airlines"),
-    "NH": ("ANA", "All Nippon Airways"),
-    "QF": ("QFA", "Qantas"),
-    "SQ": ("SIA", "Singapore Airlines"),
-    "TK": ("THY", "Turkish Airlines"),
-    "TP": ("TAP", "TAP Air Portugal"),
-    "U2": ("EZY", "easyJet"),
-    "UA": ("UAL", "United Airlines"),
-    "WN": ("SWA", "Southwest Airlines"),
+AIRLINE_NAME_BY_CODE = {
+    "AA": "American Airlines",
+    "AS": "Alaska Airlines",
+    "B6": "JetBlue",
+    "BA": "British Airways",
+    "CX": "Cathay Pacific",
+    "DL": "Delta Air Lines",
+    "EK": "Emirates",
+    "LH": "Lufthansa",
+    "MH": "Malaysia Airlines",
+    "NH": "All Nippon Airways",
+    "QF": "Qantas",
+    "SQ": "Singapore Airlines",
+    "TK": "Turkish Airlines",
+    "TP": "TAP Air Portugal",
+    "U2": "easyJet",
+    "UA": "United Airlines",
+    "WN": "Southwest Airlines",
 }
-IATA_CODE_BY_ICAO_CODE = {icao_code: iata_code for iata_code, (icao_code, _) in AIRLINES.items()}
 
 TYPE_NAME_BY_CODE = {
     "A20N": "Airbus A320neo",

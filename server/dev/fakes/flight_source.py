@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from random import Random
 
-from dev.fakes.airlines import AIRLINES
+from dev.fakes.airlines import AIRLINE_NAME_BY_CODE
 from dev.fakes.flight_simulation import (
     LegOverrides,
     StoredOverrides,
@@ -134,8 +134,8 @@ class FakeFlightSource:
     ) -> ScheduledLeg:
         schedule = entry.build_schedule(departure_date)
         operating_number = entry.flight_numbers[0]
-        _, airline_name = AIRLINES[flight_number.airline_code]
-        _, operator_name = AIRLINES[operating_number.airline_code]
+        airline_name = AIRLINE_NAME_BY_CODE[flight_number.airline_code]
+        operator_name = AIRLINE_NAME_BY_CODE[operating_number.airline_code]
         return ScheduledLeg(
             key=LegKey(flight_number, departure_date, entry.route),
             airline_name=self._read_overrides(entry, departure_date).airline_name or airline_name,

@@ -3,13 +3,14 @@
 from dataclasses import dataclass
 from datetime import date, time
 
-from dev.fakes.airlines import FLEET, IATA_CODE_BY_ICAO_CODE, TYPE_NAME_BY_CODE
+from dev.fakes.airlines import FLEET, TYPE_NAME_BY_CODE
 from lullwing.domain.airport import Airport
 from lullwing.domain.flight_number import parse_flight_number
 from lullwing.domain.flight_plan import FlightPlan
 from lullwing.domain.leg_records import Aircraft, FlightNumber, FlightStatus, Route
 from lullwing.domain.manual_plan import build_manual_plan
 from lullwing.domain.schedule import LocalSchedule
+from lullwing.reference.airlines import convert_to_iata_number
 from lullwing.reference.airports import get_airport
 
 
@@ -128,8 +129,8 @@ TIMETABLE = (
 
 def find_entries(query: FlightNumber | Route) -> list[tuple[FlightNumber, TimetableEntry]]:
     """Return each matching entry with the number that it is sold under."""
-    if isinstance(query, FlightNumber) and query.airline_code in IATA_CODE_BY_ICAO_CODE:
-        query = FlightNumber(IATA_CODE_BY_ICAO_CODE[query.airline_code], query.number)
+    if isinstance(query, FlightNumber):
+        query = convert_to_iata_number(query)
     return [
         (flight_number, entry)
         for entry in TIMETABLE

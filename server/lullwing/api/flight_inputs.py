@@ -13,6 +13,7 @@ from lullwing.domain.leg_records import LegKey, Route
 from lullwing.domain.schedule import LocalSchedule
 from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
+from lullwing.reference.airlines import convert_to_iata_number
 from lullwing.services.flights import mark_flight_landed, reschedule_flight
 from lullwing.services.leg_search import get_route_airports
 from lullwing.services.legs import build_listed_leg, build_manual_leg
@@ -28,7 +29,9 @@ def build_requested_leg(
         leg_key = LegKey(parse_flight_number(leg_input.flight_number), leg_input.date, route)
         return build_listed_leg(leg_key, now, include_pro_data=include_pro_data)
     number_text = (leg_input.flight_number or "").strip()
-    flight_number = parse_flight_number(number_text) if number_text else None
+    flight_number = (
+        convert_to_iata_number(parse_flight_number(number_text)) if number_text else None
+    )
     schedule = _convert_schedule(leg_input.schedule)
     return build_manual_leg(flight_number, origin, destination, schedule, now)
 

@@ -137,3 +137,13 @@ def test_invalid_input_names_its_field_and_saves_nothing(app, user_client):
 
     assert errors == [case[1:] for case in ERROR_CASES]
     assert (count_rows(app, Flight), count_rows(app, Leg)) == (0, 0)
+
+
+@pytest.mark.parametrize(
+    ("typed_number", "expected"), [("BAW117", ("BA", "117")), ("zzz 04", ("ZZZ", "4"))]
+)
+def test_manual_flight_has_the_iata_code_of_a_known_airline(user_client, typed_number, expected):
+    response = user_client.post("/flights", json={"leg": build_manual_input(number=typed_number)})
+
+    flight = response.json["detail"]["flight"]
+    assert (flight["airlineCode"], flight["number"]) == expected
