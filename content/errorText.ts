@@ -1,8 +1,7 @@
 import type {ErrorCode} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
-import {formatInteger} from 'utils/units';
+import {FEET_PER_FLIGHT_LEVEL, formatInteger} from 'utils/units';
 
-const FEET_PER_FLIGHT_LEVEL = 100;
 const minAltitude = formatInteger(RULES.minCruiseFl * FEET_PER_FLIGHT_LEVEL);
 const maxAltitude = formatInteger(RULES.maxCruiseFl * FEET_PER_FLIGHT_LEVEL);
 

@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {useOwnerId} from 'hooks/useOwnerId';
 import {useRuntime} from 'hooks/useRuntime';
 import {getFlightDetailKey} from 'network/queryKeys';
@@ -8,7 +9,8 @@ export function useIsFlightSaved(flightId: string): boolean {
   const {queryClient} = useRuntime();
   const detailKey = getFlightDetailKey(useOwnerId(), flightId);
   const subscribeToCache = useCallback(
-    (listener: () => void) => queryClient.getQueryCache().subscribe(listener),
+    (listener: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
     [queryClient],
   );
   return useSyncExternalStore(

@@ -15,6 +15,7 @@ export interface Theme {
   border: string;
   text: string;
   secondaryText: string;
+  placeholderText: string;
   /** Text on a `primary` or `destructive` fill. */
   onFill: string;
   backdrop: string;
@@ -29,6 +30,7 @@ export const LIGHT_THEME: Theme = {
   border: '#E3E9F2',
   text: '#12213A',
   secondaryText: '#55657E',
+  placeholderText: '#69778E',
   onFill: '#FFFFFF',
   backdrop: '#0A142680',
   cardShadow: '0 2px 10px #12213A0F',
@@ -51,6 +53,7 @@ export const DARK_THEME: Theme = {
   border: '#263754',
   text: '#EDF2FA',
   secondaryText: '#9FB0C9',
+  placeholderText: '#7C8DA8',
   onFill: '#0A1426',
   backdrop: '#000000A6',
   cardShadow: '0 0 0 #00000000',

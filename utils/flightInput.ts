@@ -1,9 +1,8 @@
 // Parses flight details as people type them.
 import {RULES} from 'types/generated/rules';
 import {type CalendarDate, countDaysBetween} from 'utils/time';
-import {formatInteger} from 'utils/units';
+import {FEET_PER_FLIGHT_LEVEL, formatInteger} from 'utils/units';
 
-const FEET_PER_FLIGHT_LEVEL = 100;
 const FLIGHT_NUMBER_PATTERN = new RegExp(RULES.flightNumberPattern);
 
 const ALTITUDE_NOTATIONS = [

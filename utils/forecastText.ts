@@ -8,9 +8,7 @@ import {
 } from 'utils/forecastPeriods';
 import {isPastFlight} from 'utils/inFlightTimeline';
 import {formatDeviceTime, formatDuration} from 'utils/time';
-import {formatAltitude, formatCount} from 'utils/units';
-
-const FEET_PER_FLIGHT_LEVEL = 100;
+import {FEET_PER_FLIGHT_LEVEL, formatAltitude, formatCount} from 'utils/units';
 
 export function getIntensityLabel(intensity: Intensity | null): string {
   return intensity === null ? 'No forecast' : INTENSITY_LABELS[intensity];

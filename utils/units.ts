@@ -1,5 +1,6 @@
 import type {Units} from 'types/generated/api';
 
+export const FEET_PER_FLIGHT_LEVEL = 100;
 const KM_PER_MILE = 1.609344;
 
 export const DISTANCE_UNITS: Record<Units, string> = {metric: 'km', imperial: 'mi'};

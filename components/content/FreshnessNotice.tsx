@@ -1,3 +1,4 @@
+import {useIsFetching} from '@tanstack/react-query';
 import {NoticeBanner} from 'components/content/NoticeBanner';
 import {Icon} from 'components/core/Icon';
 import {AppText} from 'components/text/AppText';
@@ -20,6 +21,7 @@ interface FreshnessNoticeProps {
 export function FreshnessNotice({refreshedAtMs, error}: FreshnessNoticeProps): ReactNode {
   const nowMs = useNow();
   const isOffline = !useIsOnline() || error instanceof ConnectionError;
+  const isAboutToRefresh = useIsFetching() > 0 && !isOffline && !error;
   const isStale = nowMs - refreshedAtMs > STALE_AFTER_HOURS * HOUR_MS;
   const lastUpdated = `last updated ${formatDeviceTime(refreshedAtMs, nowMs)}`;
   return (
@@ -36,7 +38,7 @@ export function FreshnessNotice({refreshedAtMs, error}: FreshnessNoticeProps): R
           </AppText>
         </View>
       )}
-      {isStale && (
+      {isStale && !isAboutToRefresh && (
         <NoticeBanner
           icon="time-outline"
           text={`Saved more than ${STALE_AFTER_HOURS} hours ago, which is usual on a long flight. Details may have shifted since.`}

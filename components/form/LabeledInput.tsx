@@ -5,7 +5,7 @@ import {FieldFrame} from 'components/form/FieldFrame';
 import {type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
-import {TEXT_VARIANTS, type TextVariant} from 'theme/typography';
+import {FONTS, TEXT_VARIANTS, type TextVariant} from 'theme/typography';
 import {useFontScale} from 'theme/useFontScale';
 import {useTheme} from 'theme/useTheme';
 
@@ -28,7 +28,9 @@ export function LabeledInput({
 }: LabeledInputProps): ReactNode {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const {fontFamily, fontSize, maxScale} = TEXT_VARIANTS[variant];
+  const {fontSize, maxScale} = TEXT_VARIANTS[variant];
+  // The light weight keeps a placeholder from looking like a value.
+  const fontFamily = inputProps.value === '' ? FONTS.regular : TEXT_VARIANTS[variant].fontFamily;
   const scaledFontSize = fontSize * Math.min(useFontScale(), maxScale);
 
   function handleBlur(): void {
@@ -43,7 +45,7 @@ export function LabeledInput({
           <TextInput
             aria-label={label}
             allowFontScaling={false}
-            placeholderTextColor={theme.tones.neutral.fill}
+            placeholderTextColor={theme.placeholderText}
             keyboardAppearance={theme.isDark ? 'dark' : 'light'}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}

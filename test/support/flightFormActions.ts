@@ -1,6 +1,5 @@
+import {PICKER_LABEL} from 'test/support/TestDateTimePicker';
 import {enterText, pressButton, pressControl} from 'test/support/userActions';
-
-const PICKER_LABEL = 'Open picker';
 
 /** Chooses the airport with the IATA `code` in the field labeled "From" or "To". */
 export async function chooseAirport(label, code) {
