@@ -111,13 +111,13 @@ export function describeNextStorm(
 
 /** For a storm index that `forecast` lacks. The same storm may still exist at a lower index. */
 export function explainMissingStorm(forecast: Forecast | null): Explanation {
-  return forecast?.storms
+  return forecast?.storms && !forecast.isStormCoveragePartial
     ? {
         title: 'The forecast has been updated',
         text: 'It lists fewer storms than before. Forecast storms often shift or fade as newer weather data arrives.',
       }
     : {
         title: 'Storm details not available',
-        text: 'We have no storm data for this flight at the moment, so we can’t say either way.',
+        text: 'We have no data on this storm at the moment, so we can’t say either way.',
       };
 }
