@@ -14,7 +14,7 @@ import {ARTICLES} from 'content/articles/catalog';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TEXT_VARIANTS} from 'theme/typography';
-import {useFontScale} from 'theme/useFontScale';
+import {useFontScale, useIsLargeText} from 'theme/useFontScale';
 
 // Paragraphs need a larger size and more leading than the labels of the interface.
 const READING_FONT_SIZE = 17;
@@ -27,6 +27,7 @@ interface ArticlePageProps {
 
 export function ArticlePage({articleId, onStartBreathing}: ArticlePageProps): ReactNode {
   const article = ARTICLES[articleId];
+  const isLargeText = useIsLargeText();
   const scale = Math.min(useFontScale(), TEXT_VARIANTS.body.maxScale);
   const readingStyle = {
     fontSize: READING_FONT_SIZE * scale,
@@ -43,6 +44,12 @@ export function ArticlePage({articleId, onStartBreathing}: ArticlePageProps): Re
         </AppText>
       </View>
       <ArticleDrawing articleId={articleId} />
+      {/* The labels inside a drawing have a fixed size, so large text gets a caption. */}
+      {isLargeText && (
+        <AppText aria-hidden variant="caption" color="secondary" style={styles.header}>
+          {article.drawingLabel}
+        </AppText>
+      )}
       <SectionCard style={styles.takeaway}>
         <OverlineText color="primary">The short answer</OverlineText>
         <AppText variant="bodyStrong" style={readingStyle}>

@@ -45,7 +45,7 @@ export function BreatheScreen(): ReactNode {
           />
         </RowCard>
         <AppText variant="caption" color="secondary" align="center">
-          If a count feels long or you feel dizzy, your own pace is fine.
+          Feeling lightheaded? Your own pace is always fine.
         </AppText>
         <BreathingHistory sessions={history} />
       </ScrollPage>

@@ -56,7 +56,7 @@ export const AIRCRAFT_ARTICLES = {
     sections: [
       {
         heading: 'Built for decades',
-        text: 'Twenty years is old for a car, so it can sound old for a plane. Airliners are designed for decades of daily work. Engineers count their lives mostly in flights and flying hours, and inspections come due by those counts as well as by the calendar.',
+        text: 'An age that would be old for a car can be ordinary for a plane. Airliners are designed for decades of daily work. Engineers count their lives mostly in flights and flying hours, and inspections come due by those counts as well as by the calendar.',
       },
       {
         heading: 'Checks within checks',

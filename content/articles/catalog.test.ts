@@ -38,11 +38,14 @@ describe.each(Object.entries(ARTICLES))('%s', (articleId, article) => {
   });
 });
 
-test.each(['turbulence', 'intensities', 'seatBeltSign'])('%s says that bumps can injure unbelted people', articleId => {
-  const injurySection = ARTICLES[articleId].sections.find(({text}) => text.includes('injure'));
+test.each(['turbulence', 'intensities', 'seatBeltSign'])(
+  '%s says that bumps can injure unbelted people',
+  articleId => {
+    const injurySection = ARTICLES[articleId].sections.find(({text}) => text.includes('injure'));
 
-  expect(injurySection.text).toMatch(/unbelted|not wearing a seat belt/);
-});
+    expect(injurySection.text).toMatch(/unbelted|not wearing a seat belt/);
+  },
+);
 
 test('the topics list each of the 16 articles once', () => {
   const listedIds = ARTICLE_TOPICS.flatMap(topic => topic.articleIds);
@@ -51,7 +54,10 @@ test('the topics list each of the 16 articles once', () => {
   expect(new Set(listedIds)).toEqual(new Set(Object.keys(ARTICLES)));
 });
 
-test.each([[200, '1 min read'], [201, '2 min read']])('%d words are a %s', (wordCount, expectedText) => {
+test.each([
+  [200, '1 min read'],
+  [201, '2 min read'],
+])('%d words are a %s', (wordCount, expectedText) => {
   const article = {takeaway: Array(wordCount).fill('word').join(' '), sections: []};
 
   expect(formatReadingTime(article)).toBe(expectedText);

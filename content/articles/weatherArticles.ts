@@ -139,7 +139,7 @@ export const WEATHER_ARTICLES = {
     sections: [
       {
         heading: 'It starts with the whole sky',
-        text: 'The US weather service runs a computer model of the atmosphere four times a day. It predicts wind, temperature and rain around the world, at many heights. Airlines plan flights with the same kind of model.',
+        text: 'The US National Weather Service runs a computer model of the atmosphere four times a day. It predicts wind, temperature and rain around the world, at many heights. Airlines plan flights with the same kind of model.',
       },
       {
         heading: 'Then it follows your flight',
@@ -151,7 +151,7 @@ export const WEATHER_ARTICLES = {
       },
       {
         heading: 'Reading it fairly',
-        text: 'Bumps that were not forecast mean that the model missed a patch, and say nothing about the plane. Where there is no data, Lullwing says so rather than calling it smooth. Your crew has radar and live reports, so their word comes first.',
+        text: 'Bumps that were not forecast are ordinary: the model can miss a patch. Where there is no data, Lullwing says so rather than calling it smooth. Your crew has radar and live reports, so their word comes first.',
       },
     ],
     relatedIds: ['intensities', 'jetStreams', 'stormAvoidance'],

@@ -1,8 +1,8 @@
-import {formatTransform} from 'components/learn/shapes/placement';
 import {TopAirliner} from 'components/learn/shapes/airliners';
 import {DrawingLabel} from 'components/learn/shapes/DrawingLabel';
 import {FlowLine} from 'components/learn/shapes/FlowLine';
 import {useDrawingPalette} from 'components/learn/shapes/palette';
+import {formatTransform} from 'components/learn/shapes/placement';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {Circle, G, Rect} from 'react-native-svg';

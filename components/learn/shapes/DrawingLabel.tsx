@@ -1,5 +1,5 @@
-import {formatTransform} from 'components/learn/shapes/placement';
 import {useDrawingPalette} from 'components/learn/shapes/palette';
+import {formatTransform} from 'components/learn/shapes/placement';
 import {createContext, type ReactNode, useContext} from 'react';
 import {Line, Text} from 'react-native-svg';
 import {FONTS} from 'theme/typography';
