@@ -1,3 +1,13 @@
+import type {MapRoute, StormPin} from 'utils/map/mapRoute';
+import type {MapViewport} from 'utils/map/mapViewport';
+import type {MapWeather} from 'utils/map/mapWeather';
+
+/** Only `aircraftAlongKm` changes on every move of the scrubber. */
 export interface RouteMapProps {
-  placeholder?: true;
+  viewport: MapViewport;
+  route: MapRoute;
+  weather: MapWeather;
+  stormPins: StormPin[];
+  aircraftAlongKm: number;
+  onOpenStorm: (stormIndex: number) => void;
 }

@@ -1,0 +1,131 @@
+import {PlaneShape} from 'components/core/PlaneShape';
+import {IntensityStrip} from 'components/forecast/IntensityStrip';
+import {useBackSwipeLock} from 'hooks/useBackSwipeLock';
+import {memo, type ReactNode, useRef, useState} from 'react';
+import {
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Svg from 'react-native-svg';
+import {MIN_TOUCH_SIZE} from 'theme/metrics';
+import {createThemedStyles, useTheme} from 'theme/useTheme';
+import {countMinutes} from 'utils/forecastPeriods';
+import {clampMinute, findAdjacentStop, type MapTimeline} from 'utils/map/mapTimeline';
+
+const THUMB_SIZE = 30;
+const THUMB_PLANE_SIZE = 16;
+/** The touch target spans the screen, so that the whole thumb can be touched at both ends. */
+export const TRACK_INSET = 20;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+function Track({timeline}: {timeline: MapTimeline}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.taxi, {flex: -timeline.startMin}]} />
+      <View style={{flex: timeline.airborneMinutes}}>
+        <IntensityStrip bands={timeline.bands} />
+      </View>
+      <View style={[styles.taxi, {flex: timeline.endMin - timeline.airborneMinutes}]} />
+    </View>
+  );
+}
+
+function ThumbPlane(): ReactNode {
+  const color = useTheme().tones.primary.fill;
+  const center = THUMB_PLANE_SIZE / 2;
+  return (
+    <Svg width={THUMB_PLANE_SIZE} height={THUMB_PLANE_SIZE}>
+      <PlaneShape x={center} y={center} size={THUMB_PLANE_SIZE} color={color} />
+    </Svg>
+  );
+}
+
+const MemoizedTrack = memo(Track);
+const MemoizedThumbPlane = memo(ThumbPlane);
+
+interface MapScrubberProps {
+  timeline: MapTimeline;
+  minute: number;
+  spokenValue: string;
+  onChange: (minute: number) => void;
+}
+
+export function MapScrubber({
+  timeline,
+  minute,
+  spokenValue,
+  onChange,
+}: MapScrubberProps): ReactNode {
+  const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const [isDragging, setIsDragging] = useState(false);
+  const trackPageXRef = useRef(0);
+  const pointsPerMinute = (width - 2 * TRACK_INSET) / countMinutes(timeline);
+  const translateX = (minute - timeline.startMin) * pointsPerMinute;
+  useBackSwipeLock(isDragging);
+
+  function moveThumb({nativeEvent}: GestureResponderEvent): void {
+    const trackX = nativeEvent.pageX - trackPageXRef.current;
+    onChange(clampMinute(timeline, timeline.startMin + trackX / pointsPerMinute));
+  }
+
+  /** Returning true keeps Android's scroll view from taking the touch. */
+  function startDrag(event: GestureResponderEvent): boolean {
+    trackPageXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX + TRACK_INSET;
+    setIsDragging(true);
+    moveThumb(event);
+    return true;
+  }
+
+  function stepThumb({nativeEvent}: AccessibilityActionEvent): void {
+    onChange(findAdjacentStop(timeline, minute, nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label="Time in the flight"
+      aria-valuetext={spokenValue}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={stepThumb}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={startDrag}
+      onResponderMove={moveThumb}
+      onResponderRelease={() => setIsDragging(false)}
+      onResponderTerminate={() => setIsDragging(false)}
+      style={styles.target}>
+      <MemoizedTrack timeline={timeline} />
+      <View style={[styles.thumb, {transform: [{translateX}, {scale: isDragging ? 1.2 : 1}]}]}>
+        <MemoizedThumbPlane />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  target: {height: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  track: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: TRACK_INSET,
+    pointerEvents: 'none',
+  },
+  taxi: {height: 2, borderRadius: 1, backgroundColor: theme.tones.neutral.fill},
+  thumb: {
+    position: 'absolute',
+    left: TRACK_INSET - THUMB_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: theme.isDark ? theme.border : theme.surface,
+    boxShadow: '0 1px 6px #0A142647',
+    pointerEvents: 'none',
+  },
+}));

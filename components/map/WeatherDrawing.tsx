@@ -1,0 +1,52 @@
+import {getAreaStroke, LINE_WIDTHS, useMapPalette} from 'components/map/mapPalette';
+import type {ReactNode} from 'react';
+import {G, Path} from 'react-native-svg';
+import {listCoverageCorners, type MapWeather, type WeatherArea} from 'utils/map/mapWeather';
+import {memoizeByIdentity} from 'utils/map/memoize';
+import {formatRingPath, type Point} from 'utils/outline';
+
+/** The gray surround of the coverage, as a multiple of its size. No screen reaches beyond it. */
+const SURROUND_SCALE = 4;
+
+const getAreaPath = memoizeByIdentity(({outline, holes}: WeatherArea) =>
+  [outline, ...holes].map(formatRingPath).join(''),
+);
+const getArrowsPath = memoizeByIdentity((arrows: Point[][]) => arrows.map(formatRingPath).join(''));
+
+interface WeatherDrawingProps {
+  weather: MapWeather;
+  pointsPerKm: number;
+}
+
+/** The weather layers, in along-track and cross-track kilometers. */
+export function WeatherDrawing({weather, pointsPerKm}: WeatherDrawingProps): ReactNode {
+  const palette = useMapPalette();
+  const {coverage} = weather;
+  const surroundKm = coverage.halfAlongKm * SURROUND_SCALE;
+  const surround = {...coverage, halfAlongKm: surroundKm, halfCrossKm: surroundKm};
+  return (
+    <G strokeLinejoin="round" strokeLinecap="round">
+      {weather.areas.map((area, index) => (
+        <Path
+          key={index}
+          d={getAreaPath(area)}
+          fill={palette[area.kind]}
+          fillRule="evenodd"
+          stroke={getAreaStroke(palette, area.kind).color}
+          strokeWidth={getAreaStroke(palette, area.kind).width / pointsPerKm}
+        />
+      ))}
+      <Path
+        d={getArrowsPath(weather.windArrows)}
+        fill="none"
+        stroke={palette.wind}
+        strokeWidth={LINE_WIDTHS.wind / pointsPerKm}
+      />
+      <Path
+        d={[surround, coverage].map(listCoverageCorners).map(formatRingPath).join('')}
+        fill={palette.unknown}
+        fillRule="evenodd"
+      />
+    </G>
+  );
+}

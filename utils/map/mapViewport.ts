@@ -1,0 +1,76 @@
+// What part of the route is on the screen. Screen lengths are in points.
+import type {MapGrid} from 'types/generated/api';
+import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
+import type {Point} from 'utils/outline';
+
+/** The corners of the clear area reach this share of the way to the edge of the weather. */
+const VISIBLE_COVERAGE_SHARE = 0.9;
+const AIRPORT_MARGIN_POINTS = 56;
+const MIN_CLEAR_HEIGHT_POINTS = 140;
+
+export interface MapLayout {
+  width: number;
+  height: number;
+  /** The heights that controls cover. The area between them is the clear area. */
+  topInset: number;
+  bottomInset: number;
+}
+
+export interface MapViewport extends MapLayout {
+  pointsPerKm: number;
+}
+
+function computeClearHeight({height, topInset, bottomInset}: MapLayout): number {
+  return Math.max(height - topInset - bottomInset, MIN_CLEAR_HEIGHT_POINTS);
+}
+
+/** Chooses the scale at which the weather of `grid` fills the clear area at any route angle. */
+export function createViewport(layout: MapLayout, grid: MapGrid): MapViewport {
+  const visibleDiameterKm = (grid.rowCount - 1) * grid.spacingKm * VISIBLE_COVERAGE_SHARE;
+  const pointsPerKm = Math.hypot(layout.width, computeClearHeight(layout)) / visibleDiameterKm;
+  return {...layout, pointsPerKm};
+}
+
+/** The camera follows the aircraft, and stops when an airport is in view. A short route fits. */
+export function computeCameraAlongKm(
+  viewport: MapViewport,
+  lengthKm: number,
+  aircraftAlongKm: number,
+): number {
+  const reach = Math.min(viewport.width, computeClearHeight(viewport)) / 2 - AIRPORT_MARGIN_POINTS;
+  const reachKm = Math.min(reach / viewport.pointsPerKm, lengthKm / 2);
+  return Math.max(reachKm, Math.min(aircraftAlongKm, lengthKm - reachKm));
+}
+
+export function isInClearArea(layout: MapLayout, [x, y]: Point): boolean {
+  return (
+    x >= 0 && x <= layout.width && y >= layout.topInset && y <= layout.height - layout.bottomInset
+  );
+}
+
+export interface ScreenProjection {
+  projectPoint: (trackPoint: Point) => Point;
+  invertPoint: (screenPoint: Point) => Point;
+}
+
+/** Puts `cameraAlongKm` in the middle of the clear area, with the route pointing at `angleDeg`. */
+export function createScreenProjection(
+  {width, height, topInset, bottomInset, pointsPerKm}: MapViewport,
+  angleDeg: number,
+  cameraAlongKm: number,
+): ScreenProjection {
+  const centerX = width / 2;
+  const centerY = (topInset + height - bottomInset) / 2;
+  const cosine = Math.cos(angleDeg / DEGREES_PER_RADIAN);
+  const sine = Math.sin(angleDeg / DEGREES_PER_RADIAN);
+  return {
+    projectPoint: ([alongKm, crossKm]) => [
+      centerX + ((alongKm - cameraAlongKm) * cosine - crossKm * sine) * pointsPerKm,
+      centerY + ((alongKm - cameraAlongKm) * sine + crossKm * cosine) * pointsPerKm,
+    ],
+    invertPoint: ([x, y]) => [
+      cameraAlongKm + ((x - centerX) * cosine + (y - centerY) * sine) / pointsPerKm,
+      ((y - centerY) * cosine - (x - centerX) * sine) / pointsPerKm,
+    ],
+  };
+}
