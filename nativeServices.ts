@@ -5,6 +5,8 @@ import {disconnectedBilling} from 'services/billing';
 import {systemClock} from 'services/clock';
 import {createNetInfoConnectivity} from 'services/connectivity';
 import {createDevicePush} from 'services/devicePush';
+import {createSocketLiveUpdates} from 'services/liveUpdates';
+import {nativeShareSheet} from 'services/shareSheet';
 import {secureTokenStorage} from 'services/tokenStorage';
 
 export function createNativeServices(apiUrl: string): AppServices {
@@ -14,7 +16,9 @@ export function createNativeServices(apiUrl: string): AppServices {
     billing: disconnectedBilling,
     clock: systemClock,
     connectivity: createNetInfoConnectivity(apiUrl),
+    liveUpdates: createSocketLiveUpdates(apiUrl),
     push: createDevicePush(),
+    shareSheet: nativeShareSheet,
     tokenStorage: secureTokenStorage,
     DateTimePicker: NativeDateTimePicker,
     RouteMap: GoogleRouteMap,

@@ -6,6 +6,7 @@ import {createAdjustableClock, followServerClock} from 'dev/fakes/adjustableCloc
 import {createFakeBilling} from 'dev/fakes/fakeBilling';
 import {createFakeNetwork} from 'dev/fakes/fakeNetwork';
 import {createFakePush} from 'dev/fakes/fakePush';
+import {createFakeShareSheet} from 'dev/fakes/fakeShareSheet';
 import {PreviewDateTimePicker} from 'dev/preview/PreviewDateTimePicker';
 import {
   PREVIEW_OPTIONS_KEY,
@@ -15,6 +16,7 @@ import {
 import {registerRootComponent} from 'expo';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import type {AppServices} from 'services/appServices';
+import {createSocketLiveUpdates} from 'services/liveUpdates';
 import {FixedFontScale} from 'theme/useFontScale';
 
 const PHONE_INSETS = {top: 47, bottom: 34, left: 0, right: 0};
@@ -46,7 +48,9 @@ const services: AppServices = {
   billing,
   clock,
   connectivity: network.connectivity,
+  liveUpdates: createSocketLiveUpdates(apiUrl),
   push,
+  shareSheet: createFakeShareSheet(),
   tokenStorage: {
     readToken: () => AsyncStorage.getItem(PREVIEW_TOKEN_KEY),
     writeToken: token => AsyncStorage.setItem(PREVIEW_TOKEN_KEY, token),

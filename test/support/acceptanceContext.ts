@@ -1,12 +1,14 @@
 import {startDevServer} from 'dev/devServer';
 import {SAMPLE_TIME} from 'dev/sampleLegs';
+import {createSocketLiveUpdates} from 'services/liveUpdates';
 import {createTestDevice} from 'test/support/testDevice';
 
 /**
  * Runs the real dev server for the calling test file. Before each test it is emptied, its clock
- * is set to `SAMPLE_TIME`, and `context.device` is a fresh install.
+ * is set to `SAMPLE_TIME`, and `context.device` is a fresh install. With `hasSocket` the app opens
+ * a real socket, so a server change can render at any time and needs `act`.
  */
-export function setUpAcceptanceContext() {
+export function setUpAcceptanceContext({hasSocket = false} = {}) {
   const context = {
     server: undefined,
     device: undefined,
@@ -27,7 +29,8 @@ export function setUpAcceptanceContext() {
   });
   beforeEach(async () => {
     await context.server.sendControl('reset');
-    context.device = createTestDevice(context.server);
+    const services = hasSocket ? {liveUpdates: createSocketLiveUpdates(context.server.url)} : {};
+    context.device = createTestDevice(context.server, services);
     await context.setTime(SAMPLE_TIME);
   });
   afterAll(() => context.server.stopProcess());

@@ -13,6 +13,7 @@ export async function startWithStubApi(
     'GET /account': account,
     'GET /capabilities': {hasFlightSearch: true, hasStore: true},
     'GET /flights': {flights: details.map(detail => detail.flight)},
+    'GET /notifications': {notifications: []},
     ...Object.fromEntries(details.map(detail => [`GET /flights/${detail.flight.id}`, detail])),
     ...routes,
   });

@@ -6,9 +6,13 @@ import {createAdjustableClock} from 'dev/fakes/adjustableClock';
 import {createFakeBilling} from 'dev/fakes/fakeBilling';
 import {createFakeNetwork} from 'dev/fakes/fakeNetwork';
 import {createFakePush} from 'dev/fakes/fakePush';
+import {createFakeShareSheet} from 'dev/fakes/fakeShareSheet';
 import {SAMPLE_TIME} from 'dev/sampleLegs';
+import {runBackgroundRefresh} from 'network/backgroundRefresh';
+import {loadRuntime} from 'network/runtime';
 import {AppState, Linking} from 'react-native';
 import {STORAGE_FORMAT_VERSION, STORAGE_KEYS} from 'stores/storageKeys';
+import {createFakeLiveUpdates} from 'test/support/fakeLiveUpdates';
 import {TestDateTimePicker} from 'test/support/TestDateTimePicker';
 
 function createMemoryTokenStorage() {
@@ -33,7 +37,9 @@ export function createTestDevice(api, serviceOverrides = {}) {
   clock.setTime(Date.parse(SAMPLE_TIME));
   const network = createFakeNetwork(api.fetch ?? fetch);
   const billing = createFakeBilling();
+  const liveUpdates = createFakeLiveUpdates();
   const push = createFakePush(clock);
+  const shareSheet = createFakeShareSheet();
   const tokenStorage = createMemoryTokenStorage();
   const appStateListeners = new Set();
   AppState.addEventListener.mockImplementation((_, listener) => {
@@ -41,30 +47,39 @@ export function createTestDevice(api, serviceOverrides = {}) {
     return {remove: () => appStateListeners.delete(listener)};
   });
 
-  /** Starts the whole app, optionally from a link to a path of `LINKING`. */
-  async function startApp(path) {
-    Linking.getInitialURL.mockResolvedValue(path ? `lullwing://${path}` : null);
-    const services = {
+  function createServices() {
+    return {
       apiUrl: api.url,
       fetch: network.fetch,
       connectivity: network.connectivity,
       billing,
       clock,
+      liveUpdates,
       push,
+      shareSheet,
       tokenStorage,
       DateTimePicker: TestDateTimePicker,
       RouteMap: SvgRouteMap,
       ...serviceOverrides,
     };
-    await renderAsync(<App services={services} />);
+  }
+
+  /** Starts the whole app, optionally from a link to a path of `LINKING`. */
+  async function startApp(path) {
+    Linking.getInitialURL.mockResolvedValue(path ? `lullwing://${path}` : null);
+    await renderAsync(<App services={createServices()} />);
   }
 
   return {
     billing,
     clock,
+    liveUpdates,
     push,
+    shareSheet,
     tokenStorage,
     startApp,
+    /** Runs the background task as the OS does when the app is closed. */
+    runBackgroundTask: () => loadRuntime(createServices()).then(runBackgroundRefresh),
     /** Sets the state of a persisted store for the next start. */
     writeStore,
     storeGuestSession: () => writeStore(STORAGE_KEYS.session, {hasSeenWelcome: true}),
