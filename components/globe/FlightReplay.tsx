@@ -10,10 +10,10 @@ import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
 import type {Rectangle} from 'utils/globe/camera';
 import {getReplayDurationMs} from 'utils/globe/replayArc';
+import {SIDE_VIEW_HEIGHT_SHARE} from 'utils/globe/replayScene';
 import {formatFlownRoute, formatNumberAndDate} from 'utils/logbookText';
 
-/** The width of the side view, as a share of the viewport's height. */
-const SIDE_VIEW_SHARE = 0.44;
+const MIN_VIEWPORT_HEIGHT = 140;
 
 interface FlightReplayProps {
   flight: FlightSummary;
@@ -61,7 +61,7 @@ export function FlightReplay({flight, isPro, onUpgrade}: FlightReplayProps): Rea
         onLayout={measureViewport}
         style={styles.viewport}>
         {viewport && livery && (
-          <LiverySideView livery={livery} width={viewport.height * SIDE_VIEW_SHARE} />
+          <LiverySideView livery={livery} height={viewport.height * SIDE_VIEW_HEIGHT_SHARE} />
         )}
       </View>
       <ReplayPanel
@@ -77,5 +77,10 @@ export function FlightReplay({flight, isPro, onUpgrade}: FlightReplayProps): Rea
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: GLOBE_COLORS.space},
-  viewport: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4},
+  viewport: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: MIN_VIEWPORT_HEIGHT,
+  },
 });

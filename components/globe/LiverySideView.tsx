@@ -3,7 +3,7 @@ import {type ReactNode, useId} from 'react';
 import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 
 const DRAWING_WIDTH = 240;
-const DRAWING_HEIGHT = 80;
+const DRAWING_HEIGHT = 84;
 
 const FUSELAGE_PATH =
   'M8 40Q28 38 56 38H200C214 38 221 42 226 46C233 49 237 51 237 54C237 59 222 62 204 62H76' +
@@ -22,14 +22,14 @@ const ENGINE_METAL_PATH =
 const WINDSHIELD_PATH = 'M213 44H222.5L226.5 47.5L215 48Z';
 
 /** The painted plane from the side, where the tail shows its colors best. */
-export function LiverySideView({livery, width}: {livery: Livery; width: number}): ReactNode {
+export function LiverySideView({livery, height}: {livery: Livery; height: number}): ReactNode {
   const shadeId = useId();
   const {glass, highlight, wing} = AIRFRAME_COLORS;
   const rim = {stroke: highlight, strokeOpacity: 0.6, strokeWidth: 0.7};
   return (
     <Svg
-      width={width}
-      height={(width * DRAWING_HEIGHT) / DRAWING_WIDTH}
+      width={(height * DRAWING_WIDTH) / DRAWING_HEIGHT}
+      height={height}
       viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}`}>
       <Defs>
         <LinearGradient id={shadeId} x1="0" y1="0" x2="0" y2="1">

@@ -25,6 +25,10 @@ function getRows() {
   return screen.getAllByRole('button', {name: /^Replay /});
 }
 
+// The list and the tab bar update on timers, which must fire inside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('7 flown, 2 future and 1 cancelled flight give a total of 7', async () => {
   await openLogbook([
     ...createFlightHistory(7),

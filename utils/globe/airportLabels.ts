@@ -5,6 +5,7 @@ const LABEL_HEIGHT = 24;
 const EDGE_MARGIN = 8;
 /** Leaves room for the plane on the ground. */
 const LABEL_GAP = 18;
+const SUFFICIENT_CLEARANCE = 17;
 /** Sides of the airport as x and y signs, in order of preference. */
 const SIDES = [
   [0, 1],
@@ -31,33 +32,40 @@ export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
-function listCandidateBoxes(marker: Point, viewport: Rectangle): Rectangle[] {
-  const maxX = viewport.x + viewport.width - EDGE_MARGIN - LABEL_WIDTH;
+function listCandidateBoxes(marker: Point, area: Rectangle): Rectangle[] {
+  const maxX = area.x + area.width - EDGE_MARGIN - LABEL_WIDTH;
   return SIDES.map(([xSign, ySign]) => {
     const x = marker.x + xSign * (LABEL_GAP + LABEL_WIDTH / 2) - LABEL_WIDTH / 2;
     const y = marker.y + ySign * (LABEL_GAP + LABEL_HEIGHT / 2) - LABEL_HEIGHT / 2;
     return {
-      x: Math.max(viewport.x + EDGE_MARGIN, Math.min(x, maxX)),
-      y: Math.max(viewport.y, Math.min(y, viewport.y + viewport.height - LABEL_HEIGHT)),
+      x: Math.max(area.x + EDGE_MARGIN, Math.min(x, maxX)),
+      y: Math.max(area.y, Math.min(y, area.y + area.height - LABEL_HEIGHT)),
       width: LABEL_WIDTH,
       height: LABEL_HEIGHT,
     };
   });
 }
 
-/** Positions the labels of one or two airports inside `viewport`, apart and clear of `arc`. */
+/** Positions the labels of one or two airports inside `area`, apart and clear of `arc`. */
 export function layOutAirportLabels(
   markers: AirportMarker[],
   arc: Point[],
-  viewport: Rectangle,
+  area: Rectangle,
 ): AirportLabel[] {
-  const scoreBox = (box: Rectangle): number =>
-    Math.min(LABEL_GAP - 1, ...arc.map(point => measureClearance(box, point)));
   const labels: AirportLabel[] = [];
+
+  function scoreBox(box: Rectangle): number {
+    const clearance = Math.min(
+      SUFFICIENT_CLEARANCE,
+      ...arc.map(point => measureClearance(box, point)),
+    );
+    return labels.some(label => areOverlapping(label.box, box)) ? -1 : clearance;
+  }
+
   for (const marker of markers) {
-    const box = listCandidateBoxes(marker, viewport)
-      .filter(candidate => labels.every(label => !areOverlapping(label.box, candidate)))
-      .reduce((best, candidate) => (scoreBox(candidate) > scoreBox(best) ? candidate : best));
+    const box = listCandidateBoxes(marker, area).reduce((best, candidate) =>
+      scoreBox(candidate) > scoreBox(best) ? candidate : best,
+    );
     labels.push({code: marker.code, box});
   }
   return labels;

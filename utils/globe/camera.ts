@@ -65,7 +65,8 @@ export function createPointProjector(camera: GlobeCamera): (position: LonLat) =>
   const projection = createProjection(camera);
   return function projectPosition(position) {
     // d3 clips paths to the near side, but not single points.
-    const point = computeAngleDeg(camera.nadir, position) <= HORIZON_ANGLE_DEG ? projection(position) : null;
+    const point =
+      computeAngleDeg(camera.nadir, position) <= HORIZON_ANGLE_DEG ? projection(position) : null;
     return point && {x: point[0], y: point[1]};
   };
 }

@@ -5,7 +5,7 @@ import {ANY_POSITION, measureDistance} from 'test/support/globe';
 import {areOverlapping} from 'utils/globe/airportLabels';
 import {createPointProjector, measureClearance} from 'utils/globe/camera';
 import {buildReplayRoute} from 'utils/globe/replayRoute';
-import {buildReplayScene} from 'utils/globe/replayScene';
+import {buildReplayScene, SIDE_VIEW_HEIGHT_SHARE} from 'utils/globe/replayScene';
 import {getAirportPosition, movePosition} from 'utils/globe/sphere';
 
 const KM_PER_DEGREE = 111.19;
@@ -61,6 +61,13 @@ test('any label stays inside the viewport', () => {
   assertForAnyFlight(({labels}, _, viewport) => {
     const corners = labels.flatMap(({box}) => [box, {x: box.x + box.width, y: box.y + box.height}]);
     expect(Math.max(...corners.map(corner => measureClearance(viewport, corner)))).toBe(0);
+  });
+});
+
+test('no label reaches the side view of the painted plane', () => {
+  assertForAnyFlight(({labels}, _, {y, height}) => {
+    const sideViewY = y + height * (1 - SIDE_VIEW_HEIGHT_SHARE);
+    expect(Math.max(...labels.map(({box}) => box.y + box.height))).toBeLessThanOrEqual(sideViewY);
   });
 });
 

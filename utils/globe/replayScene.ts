@@ -17,6 +17,9 @@ const ARC_HEIGHT_LENGTH_SHARE = 0.2;
 const MAX_ARC_HEIGHT_RADII = 0.2;
 const ARC_BOUNDS_MARGIN = 8;
 
+/** The lowest part of the viewport holds the painted plane's side view, and no label. */
+export const SIDE_VIEW_HEIGHT_SHARE = 0.15;
+
 /** Everything that a replay draws above the land, in canvas points. */
 export interface ReplayScene {
   camera: GlobeCamera;
@@ -70,6 +73,7 @@ export function buildReplayScene(flight: FlightSummary, layout: ReplayLayout): R
   const originMarker = {code: flight.origin.iata, ...start};
   const arrivalMarker = {code: getArrivalAirport(flight).iata, x: end.x, y: end.y};
   const markers = hasReturnedToOrigin(flight) ? [originMarker] : [originMarker, arrivalMarker];
+  const labelAreaHeight = layout.viewport.height * (1 - SIDE_VIEW_HEIGHT_SHARE);
   return {
     camera,
     arc,
@@ -77,6 +81,6 @@ export function buildReplayScene(flight: FlightSummary, layout: ReplayLayout): R
     arcBounds: measureBounds(arc),
     groundPath: formatPath(groundPoints),
     markers,
-    labels: layOutAirportLabels(markers, arc, layout.viewport),
+    labels: layOutAirportLabels(markers, arc, {...layout.viewport, height: labelAreaHeight}),
   };
 }
