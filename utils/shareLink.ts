@@ -8,12 +8,12 @@ export function getShareExpiryMs(flight: FlightSummary): number {
   return Date.parse(flight.arrivalAt) + SHARE_HOURS_AFTER_ARRIVAL * HOUR_MS;
 }
 
-/** "Expires Fri, Jul 16 at 9:05 PM, New York time". */
+/** "Expires Jul 16, 9:05 PM New York time". */
 export function formatShareExpiry(flight: FlightSummary): string {
   const {city, timeZone} = getArrivalAirport(flight);
   const expiryMs = getShareExpiryMs(flight);
-  const date = formatCalendarDate(getAirportDate(expiryMs, timeZone));
-  return `Expires ${date} at ${formatAirportTime(expiryMs, timeZone)}, ${city} time`;
+  const date = formatCalendarDate(getAirportDate(expiryMs, timeZone), 'MMM d');
+  return `Expires ${date}, ${formatAirportTime(expiryMs, timeZone)} ${city} time`;
 }
 
 export function formatShareMessage(flight: FlightSummary): string {

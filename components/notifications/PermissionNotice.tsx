@@ -25,7 +25,7 @@ export function PermissionNotice(): ReactNode {
     return (
       <NoticeBanner
         icon="notifications-outline"
-        text="Your flight’s notifications can’t reach this phone yet."
+        text="Notifications can’t reach this phone yet."
         action={{label: 'Allow notifications', onPress: () => void requestPermission(push)}}
       />
     );

@@ -33,8 +33,8 @@ async function openWithNotificationsOn(path) {
   return context;
 }
 
-async function setSwitch(name, value) {
-  await fireEventAsync(await screen.findByRole('switch', {name}), 'valueChange', value);
+async function setSwitch(label, value) {
+  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 function findSelectedTab(name) {

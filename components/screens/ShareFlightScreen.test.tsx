@@ -20,7 +20,7 @@ test('opens the share sheet with a new link, and says when the link expires', as
   const routes = {'POST /flights/flight-1/share': {url: SHARE_URL, detail: createDetail(SHARED)}};
   const {device} = await openSharing({}, {routes});
   await pressButton('Share link');
-  await screen.findByText('Expires Fri, Jul 16 at 9:05 PM, New York time');
+  await screen.findByText('Expires Jul 16, 9:05 PM New York time');
   expect(device.shareSheet.sharedLinks).toEqual([
     {text: 'Follow my flight UA 523 to New York:', url: SHARE_URL},
   ]);

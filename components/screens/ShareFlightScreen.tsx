@@ -31,7 +31,7 @@ export function ShareFlightScreen({navigation, route}: RootScreenProps<'ShareFli
             <EmptyState
               icon="link-outline"
               title="Sharing has ended"
-              text={`A flight can be shared until ${SHARE_HOURS_AFTER_ARRIVAL} hours after it arrives.`}
+              text={`Links last until ${SHARE_HOURS_AFTER_ARRIVAL} hours after arrival, so this flight’s page is closed.`}
               action={{label: 'Done', onPress: () => navigation.goBack()}}
             />
           ) : (

@@ -19,7 +19,7 @@ export function ShareOverview({flight, nowMs}: {flight: FlightSummary; nowMs: nu
       <SharedPageDrawing flight={flight} progress={computeFlightProgress(flight, nowMs)} />
       <View style={styles.introduction}>
         <AppText role="heading" variant="title" align="center">
-          For whoever’s meeting you
+          For whoever’s meeting&nbsp;you
         </AppText>
         <AppText color="secondary" align="center">
           Anyone with the link can follow this flight, with no app or account.
