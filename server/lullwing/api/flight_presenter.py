@@ -1,6 +1,7 @@
 """Builds the API's view of a flight, stored or unsaved. It calls no source."""
 
 from datetime import datetime
+from uuid import UUID
 
 from lullwing.api.schemas.flights import FlightDetail, FlightSummary, ProDetail, TimelineEvent
 from lullwing.domain.airport_weather import ArrivalOutlook
@@ -11,8 +12,8 @@ from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
 from lullwing.models.user import User
 from lullwing.services.entitlements import has_pro_access
+from lullwing.services.flights import load_flight_with_states
 from lullwing.services.notification_messages import build_planned_messages
-from lullwing.services.notifications import load_notification_states
 from lullwing.services.sharing import get_active_share_token
 
 
@@ -71,8 +72,8 @@ def build_flight_summary(flight: Flight, now: datetime) -> FlightSummary:
     )
 
 
-def build_account_detail(flight: Flight, user: User, now: datetime) -> FlightDetail:
-    notification_states = load_notification_states(flight.id)
+def load_account_detail(user: User, flight_id: UUID, now: datetime) -> FlightDetail:
+    flight, notification_states = load_flight_with_states(user.id, flight_id)
     return build_flight_detail(flight, notification_states, now, is_pro=has_pro_access(user, now))
 
 

@@ -11,7 +11,7 @@ from flask import Blueprint
 from lullwing.api.authentication import get_current_user
 from lullwing.api.endpoint import Access, define_endpoint
 from lullwing.api.flight_inputs import apply_flight_changes, build_requested_leg
-from lullwing.api.flight_presenter import build_account_detail, build_flight_summary
+from lullwing.api.flight_presenter import build_flight_summary, load_account_detail
 from lullwing.api.flight_restorer import restore_flight
 from lullwing.api.schemas.flight_requests import (
     MAX_MERGE_BODY_BYTES,
@@ -27,7 +27,6 @@ from lullwing.models.base import db
 from lullwing.services.announcements import announce_flight_changes, announce_revoked_links
 from lullwing.services.flights import (
     add_flight,
-    load_flight,
     load_flights,
     lock_flight,
     soft_delete_flight,
@@ -62,7 +61,7 @@ def create_flight(body: FlightCreateRequest) -> FlightCreateResult:
     db.session.commit()
     if is_new:
         announce_flight_changes([flight.id])
-    detail = build_account_detail(flight, get_current_user(), now)
+    detail = load_account_detail(get_current_user(), flight.id, now)
     return FlightCreateResult(detail=detail, is_new=is_new)
 
 
@@ -86,8 +85,7 @@ def merge_flights(body: MergeRequest) -> MergeResult:
 @define_endpoint(Access.TOKEN)
 def get_flight(flight_id: UUID) -> FlightDetail:
     """Read a flight with its forecast."""
-    user = get_current_user()
-    return build_account_detail(load_flight(user.id, flight_id), user, get_current_time())
+    return load_account_detail(get_current_user(), flight_id, get_current_time())
 
 
 @blueprint.patch("/flights/<uuid:flight_id>")
@@ -102,7 +100,7 @@ def update_flight(flight_id: UUID, body: FlightChanges) -> FlightDetail:
     if body.schedule:
         _rebuild_weather(flight.leg_id, now)
     announce_flight_changes([flight_id])
-    return build_account_detail(flight, get_current_user(), now)
+    return load_account_detail(get_current_user(), flight_id, now)
 
 
 @blueprint.delete("/flights/<uuid:flight_id>")

@@ -6,7 +6,7 @@ from flask import Blueprint
 
 from lullwing.api.authentication import get_current_user
 from lullwing.api.endpoint import Access, define_endpoint
-from lullwing.api.flight_presenter import build_account_detail
+from lullwing.api.flight_presenter import load_account_detail
 from lullwing.api.schemas.flights import FlightDetail
 from lullwing.context import get_current_time, get_settings
 from lullwing.models.base import db
@@ -33,7 +33,7 @@ def create_share_link(flight_id: UUID) -> ShareResult:
     db.session.commit()
     announce_flight_changes([flight_id])
     url = f"{get_settings().public_url.rstrip('/')}/live/{share_token}"
-    return ShareResult(url=url, detail=build_account_detail(flight, user, now))
+    return ShareResult(url=url, detail=load_account_detail(user, flight_id, now))
 
 
 @blueprint.delete("/flights/<uuid:flight_id>/share")
@@ -46,4 +46,4 @@ def delete_share_link(flight_id: UUID) -> FlightDetail:
     db.session.commit()
     announce_flight_changes([flight_id])
     announce_revoked_links([share_token])
-    return build_account_detail(flight, user, get_current_time())
+    return load_account_detail(user, flight_id, get_current_time())

@@ -41,3 +41,6 @@ class Notification(Base):
 
     event: Mapped[StatusEvent | None] = relationship()
     """The subject of an alert."""
+
+
+IS_PLANNED_KIND = Notification.kind != NotificationKind.ALERT

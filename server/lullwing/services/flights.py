@@ -4,15 +4,18 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import contains_eager
 
 from lullwing.domain.errors import ErrorCode, LullwingError
 from lullwing.domain.leg_records import FlightStatus
+from lullwing.domain.notification_records import NotificationKind, NotificationState
+from lullwing.domain.notification_schedule import NotificationStates
 from lullwing.domain.schedule import LocalSchedule
-from lullwing.models.base import db
+from lullwing.models.base import DataclassJson, db
 from lullwing.models.flight import Flight
 from lullwing.models.leg import DETAIL_GROUP, Leg
+from lullwing.models.notification import IS_PLANNED_KIND, Notification
 from lullwing.models.user import User
 from lullwing.services.leg_store import save_private_leg, save_shared_leg
 from lullwing.services.legs import edit_schedule
@@ -27,6 +30,14 @@ SELECT_FLIGHT_SUMMARIES = SELECT_FLIGHTS.options(contains_eager(Flight.leg)).ord
 SELECT_FLIGHT_DETAILS = SELECT_FLIGHTS.options(
     contains_eager(Flight.leg).undefer_group(DETAIL_GROUP)
 )
+NOTIFICATION_STATES_TYPE = DataclassJson(dict[NotificationKind, NotificationState])
+SELECT_FLIGHT_DETAILS_WITH_STATES = SELECT_FLIGHT_DETAILS.add_columns(
+    select(
+        func.jsonb_object_agg(Notification.kind, Notification.state, type_=NOTIFICATION_STATES_TYPE)
+    )
+    .where(Notification.flight_id == Flight.id, IS_PLANNED_KIND)
+    .label("notification_states")
+)
 
 
 def load_flights(user_id: UUID) -> Sequence[Flight]:
@@ -36,12 +47,18 @@ def load_flights(user_id: UUID) -> Sequence[Flight]:
 
 def load_flight(user_id: UUID, flight_id: UUID) -> Flight:
     """Return the flight with its whole leg. A deleted flight or another user's is `notFound`."""
-    flight = db.session.scalar(
-        SELECT_FLIGHT_DETAILS.where(Flight.id == flight_id, Flight.user_id == user_id)
-    )
-    if flight is None:
-        raise LullwingError(ErrorCode.NOT_FOUND, f"flight {flight_id} does not exist")
+    flight, _ = load_flight_with_states(user_id, flight_id)
     return flight
+
+
+def load_flight_with_states(user_id: UUID, flight_id: UUID) -> tuple[Flight, NotificationStates]:
+    """Return the flight and the stored states of its notifications, from one query."""
+    row = db.session.execute(
+        SELECT_FLIGHT_DETAILS_WITH_STATES.where(Flight.id == flight_id, Flight.user_id == user_id)
+    ).first()
+    if row is None:
+        raise LullwingError(ErrorCode.NOT_FOUND, f"flight {flight_id} does not exist")
+    return row.Flight, row.notification_states or {}
 
 
 def lock_user_flights(user_id: UUID) -> None:

@@ -61,11 +61,12 @@ def draw_live_map(flight: FlightSnapshot, position: Position | None) -> LiveMap:
     track_end: Located = position or (destination if has_arrived else origin)
     flown_points = base.view.project_arc(origin, track_end)
     remaining_points = base.view.project_arc(track_end, flight.arrival_airport or track_end)
+    transform = _format_aircraft_transform(flown_points, remaining_points) if position else None
     return LiveMap(
         base=base,
         flown_path=format_polyline(flown_points, decimal_count=1),
         remaining_path=format_polyline(remaining_points, decimal_count=1),
-        aircraft_transform=position and _format_aircraft_transform(flown_points, remaining_points),
+        aircraft_transform=transform,
     )
 
 

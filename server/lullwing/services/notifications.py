@@ -21,13 +21,11 @@ from lullwing.domain.notification_schedule import (
 )
 from lullwing.models.base import db
 from lullwing.models.flight import Flight
-from lullwing.models.notification import Notification
+from lullwing.models.notification import IS_PLANNED_KIND, Notification
 from lullwing.models.status_event import StatusEvent
 
 RECENT_NOTIFICATION_HOURS = 24
 MAX_RECENT_NOTIFICATION_COUNT = 50
-
-IS_PLANNED_KIND = Notification.kind != NotificationKind.ALERT
 
 
 def schedule_new_flights(flight_ids: Collection[UUID], now: datetime) -> None:
@@ -47,13 +45,6 @@ def schedule_leg_changes(leg_id: UUID, events: Sequence[StatusEvent], now: datet
     for flight in flights:
         kinds = select_alert_kinds(event_kinds, flight.marked_landed_at is not None)
         db.session.add_all(_build_alert(flight, event) for event in events if event.kind in kinds)
-
-
-def load_notification_states(flight_id: UUID) -> NotificationStates:
-    statement = select(Notification.kind, Notification.state).where(
-        Notification.flight_id == flight_id, IS_PLANNED_KIND
-    )
-    return {row.kind: row.state for row in db.session.execute(statement)}
 
 
 def load_recent_messages(user_id: UUID, now: datetime) -> list[NotificationMessage]:

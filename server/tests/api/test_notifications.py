@@ -70,6 +70,16 @@ def test_preflight_text_before_the_forecast_opens_carries_its_date(create_detail
     )
 
 
+def test_preflight_text_of_a_kept_forecast_has_its_model_time(guest_client, services):
+    detail = create_guest_detail(guest_client)
+    detail["forecast"]["modelRunAt"] = "2027-07-15T06:00:00Z"
+    services.weather_source.set_mode("failing")
+
+    detail = refresh_guest_detail(guest_client, detail)
+
+    assert detail["notifications"][0]["body"].endswith("as of Wed, Jul 14, 11:00 PM.")
+
+
 def test_guest_welcome_is_pending_after_the_landing_mark(guest_client, clock):
     detail = create_guest_detail(guest_client, build_manual_input())
     clock.now = ARRIVAL_AT

@@ -5,8 +5,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from lullwing.models.base import db
-from lullwing.models.notification import Notification
-from lullwing.services.notifications import IS_PLANNED_KIND
+from lullwing.models.notification import IS_PLANNED_KIND, Notification
 from lullwing.tasks.notifications import send_due_notifications
 from tests.support.flights import (
     DEPARTURE_AT,

@@ -17,7 +17,7 @@
 .route-summary strong {
   display: block;
   color: var(--text);
-  font-size: min(2rem, 10vw);
+  font-size: min(2rem, 8.3vw);
   font-weight: 900;
   line-height: 1.15;
   white-space: nowrap;
@@ -203,6 +203,18 @@ progress::-moz-progress-bar {
 .steps [aria-current] {
   color: var(--primary);
   font-weight: 700;
+}
+
+@media (max-width: 23rem) {
+  .chip {
+    margin-top: 2px;
+    padding-inline: 10px;
+    font-size: 0.75rem;
+  }
+
+  .steps {
+    font-size: 0.6875rem;
+  }
 }
 
 @media (min-width: 56rem) {

@@ -93,6 +93,7 @@ h1 {
 }
 
 .sky p {
+  text-wrap: pretty;
   color: var(--sky-secondary-text);
 }
 
@@ -152,6 +153,11 @@ footer {
   width: 100%;
 }
 
+.trail {
+  max-width: 34rem;
+  margin-inline: auto;
+}
+
 .unavailable .details {
   max-width: 32rem;
   padding: 32px 24px;
@@ -163,6 +169,7 @@ footer {
 }
 
 .unavailable p {
+  text-wrap: balance;
   color: var(--secondary-text);
 }
 

@@ -95,6 +95,6 @@
 @media (min-width: 56rem) {
   .map {
     --marker-scale: 2;
-    aspect-ratio: 16 / 10;
+    aspect-ratio: 19 / 10;
   }
 }
