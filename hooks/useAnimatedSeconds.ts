@@ -6,7 +6,8 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {SECOND_MS, type Stopwatch} from 'utils/stopwatch';
+import {type Stopwatch} from 'utils/stopwatch';
+import {SECOND_MS} from 'utils/time';
 
 /**
  * The elapsed seconds of `stopwatch`, advancing on the UI thread until `endSeconds`. The value is

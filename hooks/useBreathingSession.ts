@@ -2,7 +2,8 @@ import {useStopwatch} from 'hooks/useStopwatch';
 import {useEffect, useState} from 'react';
 import {saveCompletedSession} from 'stores/breathingStore';
 import {getSessionSeconds, type SessionPlan} from 'utils/breathing';
-import {SECOND_MS, type Stopwatch} from 'utils/stopwatch';
+import {type Stopwatch} from 'utils/stopwatch';
+import {SECOND_MS} from 'utils/time';
 
 interface BreathingSessionState {
   stopwatch: Stopwatch;

@@ -11,6 +11,8 @@ export function useRefetchTriggers(connectivity: Connectivity): void {
   );
 
   useEffect(() => {
+    // iOS also mounts the app when it launches it for the background task.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', state =>
       focusManager.setFocused(state === 'active'),
     );

@@ -1,13 +1,8 @@
 import {focusManager} from '@tanstack/react-query';
 import {useRuntime} from 'hooks/useRuntime';
 import {useEffect, useState} from 'react';
-import {
-  advanceStopwatch,
-  SECOND_MS,
-  startStopwatch,
-  type Stopwatch,
-  toggleStopwatch,
-} from 'utils/stopwatch';
+import {advanceStopwatch, startStopwatch, type Stopwatch, toggleStopwatch} from 'utils/stopwatch';
+import {SECOND_MS} from 'utils/time';
 
 // A timeout that fired just before the whole second would cause a second render in that second.
 const TICK_MARGIN_MS = 5;

@@ -1,6 +1,7 @@
 import type {ArticleId} from 'content/articleIds';
 import {ARTICLE_ID_BY_CAUSE} from 'content/causeArticles';
 import type {Forecast, Segment} from 'types/generated/api';
+import {RULES} from 'types/generated/rules';
 import {countMinutes, isBumpy} from 'utils/forecastPeriods';
 import {
   describeRide,
@@ -11,8 +12,6 @@ import {
 
 /** A patch this near in time can be the one that is felt, since the timeline is an estimate. */
 const TIMING_TOLERANCE_MINUTES = 15;
-/** The duration of the climb and of the descent. */
-const RAMP_MINUTES = 20;
 
 export const CREW_RESPONSE_TEXT =
   'Bumps are a routine part of flying. Crews usually turn on the seat belt sign, and may change speed or altitude to find calmer air.';
@@ -73,10 +72,10 @@ export function selectExplainers(forecast: Forecast | null, elapsedMinutes: numb
   const cause = forecast.segments.find(
     segment => isBumpy(segment) && segment.endMin > elapsedMinutes,
   )?.cause;
-  const isDescending = elapsedMinutes >= forecast.airborneMinutes - RAMP_MINUTES;
+  const isDescending = elapsedMinutes >= forecast.airborneMinutes - RULES.rampMinutes;
   const hasStormAhead = forecast.storms?.some(storm => storm.endMin > elapsedMinutes);
   const candidates: (ArticleId | null)[] = [
-    elapsedMinutes < RAMP_MINUTES || isDescending ? 'sounds' : null,
+    elapsedMinutes < RULES.rampMinutes || isDescending ? 'sounds' : null,
     cause ? ARTICLE_ID_BY_CAUSE[cause] : null,
     isDescending ? 'circling' : null,
     hasStormAhead ? 'stormAvoidance' : null,

@@ -1,11 +1,11 @@
 // Decides what the device schedules, displays and cancels, so that each message id shows once.
 import type {FlightSummary, NotificationMessage, NotificationToggles} from 'types/generated/api';
+import {RULES} from 'types/generated/rules';
 import {isFlightListed} from 'utils/flights';
 import {HOUR_MS} from 'utils/time';
 
 /** iOS keeps at most 64 pending notifications per app. */
 export const MAX_SCHEDULE_COUNT = 60;
-const WELCOME_MAX_AGE_HOURS = 2;
 
 export interface NotificationSnapshot {
   nowMs: number;
@@ -48,7 +48,7 @@ function isRelevant(message: NotificationMessage, flight: FlightSummary, nowMs: 
     return isFlightListed(flight, nowMs);
   }
   if (message.kind === 'landed') {
-    return nowMs < getScheduledMs(message) + WELCOME_MAX_AGE_HOURS * HOUR_MS;
+    return nowMs < getScheduledMs(message) + RULES.welcomeMaxAgeHours * HOUR_MS;
   }
   const isAtGate = flight.status === 'scheduled' || flight.status === 'boarding';
   return isAtGate && nowMs < Date.parse(flight.departureAt);

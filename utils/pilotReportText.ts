@@ -1,10 +1,10 @@
 import {INTENSITY_LABELS} from 'content/intensityText';
 import type {Agreement, FlightSummary, PilotReport} from 'types/generated/api';
+import {RULES} from 'types/generated/rules';
 import {capitalizeText, joinWithDots} from 'utils/text';
 import {countMinutesBetween, formatDuration} from 'utils/time';
 import {formatAltitude} from 'utils/units';
 
-const REPORT_WINDOW_HOURS = 3;
 const DISTANT_DEPARTURE_MINUTES = 120;
 const COLLAPSED_REPORT_COUNT = 3;
 const MAX_UNCOLLAPSED_REPORT_COUNT = 4;
@@ -31,9 +31,9 @@ export function describePilotReport(
 /** "last 3 hours", unless cached `reports` have aged past that. */
 export function describeReportPeriod(reports: PilotReport[], nowMs: number): string {
   const isCurrent = reports.every(
-    report => countMinutesBetween(report.observedAt, nowMs) <= REPORT_WINDOW_HOURS * 60,
+    report => countMinutesBetween(report.observedAt, nowMs) <= RULES.pilotReportMaxAgeHours * 60,
   );
-  return isCurrent ? `last ${REPORT_WINDOW_HOURS} hours` : 'as of the last update';
+  return isCurrent ? `last ${RULES.pilotReportMaxAgeHours} hours` : 'as of the last update';
 }
 
 /** "9 as forecast · 2 bumpier · 1 calmer". */

@@ -1,11 +1,10 @@
 import type {FlightSummary} from 'types/generated/api';
+import {RULES} from 'types/generated/rules';
 import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
 import {formatAirportTime, formatCalendarDate, getAirportDate, HOUR_MS} from 'utils/time';
 
-export const SHARE_HOURS_AFTER_ARRIVAL = 24;
-
 export function getShareExpiryMs(flight: FlightSummary): number {
-  return Date.parse(flight.arrivalAt) + SHARE_HOURS_AFTER_ARRIVAL * HOUR_MS;
+  return Date.parse(flight.arrivalAt) + RULES.shareHoursAfterArrival * HOUR_MS;
 }
 
 /** "Expires Jul 16, 9:05 PM New York time". */

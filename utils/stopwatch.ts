@@ -1,5 +1,3 @@
-export const SECOND_MS = 1000;
-
 export interface Stopwatch {
   elapsedMs: number;
   /** The clock time at which `elapsedMs` was measured. */

@@ -10,7 +10,8 @@ export type Instant = string | number;
 /** "2027-07-15". A calendar date has no time zone and never passes through one. */
 export type CalendarDate = string;
 
-export const MINUTE_MS = 60_000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';

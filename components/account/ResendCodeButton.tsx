@@ -10,7 +10,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import type {SignInCodeResult} from 'types/generated/api';
-import {SECOND_MS} from 'utils/stopwatch';
+import {SECOND_MS} from 'utils/time';
 
 interface ResendCodeButtonProps {
   email: string;

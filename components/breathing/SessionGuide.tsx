@@ -11,7 +11,8 @@ import {useAnimatedSeconds} from 'hooks/useAnimatedSeconds';
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getPhasePosition, getSessionSeconds, type SessionPlan} from 'utils/breathing';
-import {SECOND_MS, type Stopwatch} from 'utils/stopwatch';
+import {type Stopwatch} from 'utils/stopwatch';
+import {SECOND_MS} from 'utils/time';
 
 const CIRCLE_WIDTH_RATIO = 0.87;
 const CIRCLE_HEIGHT_RATIO = 0.41;

@@ -13,7 +13,8 @@ import {useHasValidToken} from 'hooks/useHasValidToken';
 import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
-import {getShareExpiryMs, SHARE_HOURS_AFTER_ARRIVAL} from 'utils/shareLink';
+import {RULES} from 'types/generated/rules';
+import {getShareExpiryMs} from 'utils/shareLink';
 
 export function ShareFlightScreen({navigation, route}: RootScreenProps<'ShareFlight'>): ReactNode {
   const {flightId} = route.params;
@@ -31,7 +32,7 @@ export function ShareFlightScreen({navigation, route}: RootScreenProps<'ShareFli
             <EmptyState
               icon="link-outline"
               title="Sharing has ended"
-              text={`Links last until ${SHARE_HOURS_AFTER_ARRIVAL} hours after arrival, so this flight’s page is closed.`}
+              text={`Links last until ${RULES.shareHoursAfterArrival} hours after arrival, so this flight’s page is closed.`}
               action={{label: 'Done', onPress: () => navigation.goBack()}}
             />
           ) : (

@@ -5,39 +5,11 @@ import {SectionHeading} from 'components/content/SectionHeading';
 import {SwitchRow} from 'components/form/SwitchRow';
 import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {ProChip} from 'components/pro/ProChip';
+import {NOTIFICATION_KINDS} from 'content/notificationKinds';
 import type {ReactNode} from 'react';
 import type {NotificationToggles} from 'types/generated/api';
 
-const TOGGLE_ROWS = [
-  {
-    kind: 'preflight',
-    icon: 'document-text',
-    tone: 'primary',
-    title: 'Preflight report',
-    subtitle: '3 hours before departure',
-  },
-  {
-    kind: 'reminder',
-    icon: 'alarm',
-    tone: 'primary',
-    title: 'Departure reminder',
-    subtitle: '2 hours before departure',
-  },
-  {
-    kind: 'landed',
-    icon: 'happy',
-    tone: 'smooth',
-    title: 'Welcome on landing',
-    subtitle: 'When you arrive',
-  },
-  {
-    kind: 'alert',
-    icon: 'flash',
-    tone: 'rough',
-    title: 'Live alerts',
-    subtitle: 'Gate changes, delays, cancellations',
-  },
-] as const;
+const TOGGLE_ORDER = ['preflight', 'reminder', 'landed', 'alert'] as const;
 
 interface NotificationSectionProps {
   toggles: NotificationToggles;
@@ -57,7 +29,8 @@ export function NotificationSection({
       <SectionHeading title="Notifications" note="for every flight" />
       <PermissionNotice />
       <RowCard>
-        {TOGGLE_ROWS.map(({kind, icon, tone, title, subtitle}) => {
+        {TOGGLE_ORDER.map(kind => {
+          const {icon, tone, title, subtitle} = NOTIFICATION_KINDS[kind];
           const rowProps = {title, subtitle, leading: <IconTile icon={icon} tone={tone} />};
           return kind === 'alert' && !isPro ? (
             <ListRow key={kind} {...rowProps} trailing={<ProChip />} onPress={onUpgrade} />

@@ -9,8 +9,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_GAP} from 'theme/metrics';
 import type {FlightSummary} from 'types/generated/api';
+import {RULES} from 'types/generated/rules';
 import {computeFlightProgress} from 'utils/flightCardStatus';
-import {formatShareExpiry, SHARE_HOURS_AFTER_ARRIVAL} from 'utils/shareLink';
+import {formatShareExpiry} from 'utils/shareLink';
 
 /** What the shared page shows, and the state of its link. */
 export function ShareOverview({flight, nowMs}: {flight: FlightSummary; nowMs: number}): ReactNode {
@@ -35,7 +36,7 @@ export function ShareOverview({flight, nowMs}: {flight: FlightSummary; nowMs: nu
         ) : (
           <ListRow
             title="Not shared"
-            subtitle={`A link lasts until ${SHARE_HOURS_AFTER_ARRIVAL} hours after you arrive, or until you stop sharing`}
+            subtitle={`A link lasts until ${RULES.shareHoursAfterArrival} hours after you arrive, or until you stop sharing`}
             leading={<IconTile icon="link" tone="neutral" />}
           />
         )}
