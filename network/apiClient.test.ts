@@ -46,3 +46,20 @@ test('rejects with a ConnectionError when the request times out', async () => {
 
   expect(await result).toBeInstanceOf(ConnectionError);
 });
+
+test('rejects with a ConnectionError when the body never arrives', async () => {
+  jest.useFakeTimers();
+  const client = createClient(async () => ({status: 200, text: () => new Promise(() => {})}));
+
+  const result = client.GET('/flights').catch(error => error);
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBeInstanceOf(ConnectionError);
+});
+
+test('rejects with a ConnectionError when the body is interrupted', async () => {
+  const cause = new Error('connection reset');
+  const client = createClient(async () => ({status: 200, text: () => Promise.reject(cause)}));
+
+  await expect(client.GET('/flights')).rejects.toBeInstanceOf(ConnectionError);
+});

@@ -9,11 +9,29 @@ const REQUEST_TIMEOUT_MS = 25_000;
 
 export type ApiClient = Client<paths>;
 
+/** Expo's `fetch` resolves at the headers. This resolves when the whole body has arrived. */
+async function fetchWholeResponse(
+  services: AppServices,
+  request: Request,
+  signal: AbortSignal,
+): Promise<Response> {
+  const response = await services.fetch(request, {signal});
+  const {status, headers} = response;
+  // The constructor rejects even an empty body for status 204.
+  return new Response((await response.text()) || null, {status, headers});
+}
+
 async function fetchWithTimeout(services: AppServices, request: Request): Promise<Response> {
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await services.fetch(request, {signal: controller.signal});
+    return await new Promise((resolve, reject) => {
+      // On Android, the read of an interrupted body never settles, even after an abort.
+      controller.signal.addEventListener('abort', () =>
+        reject(new Error(`the request exceeded ${REQUEST_TIMEOUT_MS} ms`)),
+      );
+      fetchWholeResponse(services, request, controller.signal).then(resolve, reject);
+    });
   } catch (error) {
     throw new ConnectionError(`${request.method} ${request.url} got no response`, {cause: error});
   } finally {
@@ -21,11 +39,11 @@ async function fetchWithTimeout(services: AppServices, request: Request): Promis
   }
 }
 
-async function readServerError(response: Response): Promise<ServerError> {
+async function readServerError(request: Request, response: Response): Promise<ServerError> {
   if (response.headers.get('Content-Type') === 'application/json') {
     return new ServerError((await response.json()) as ErrorResponse);
   }
-  const message = `a proxy answered ${response.url} with status ${response.status}`;
+  const message = `a proxy answered ${request.url} with status ${response.status}`;
   return new ServerError({code: 'serviceUnavailable', message, field: null});
 }
 
@@ -42,11 +60,11 @@ export function createApiClient(services: AppServices): ApiClient {
         request.headers.set('Authorization', `Bearer ${token}`);
       }
     },
-    async onResponse({response}) {
+    async onResponse({request, response}) {
       if (response.ok) {
         return;
       }
-      const error = await readServerError(response);
+      const error = await readServerError(request, response);
       if (error.code === 'unauthorized' && useSessionStore.getState().account) {
         useSessionStore.setState({isTokenExpired: true});
       }
@@ -62,7 +80,7 @@ export async function readBody<Body>(
 ): Promise<Body> {
   const {data, response} = await call;
   if (data === undefined) {
-    throw new ConnectionError(`${response.url} answered without a body`);
+    throw new ConnectionError(`the response with status ${response.status} has no body`);
   }
   return data;
 }
