@@ -25,7 +25,7 @@ export function BottomSheet({title, onDismiss, children}: BottomSheetProps): Rea
       onRequestClose={onDismiss}>
       <View style={[styles.backdrop, {paddingTop: insets.top + PAGE_PADDING}]}>
         <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <View aria-modal style={styles.sheet}>
+        <View aria-modal onAccessibilityEscape={onDismiss} style={styles.sheet}>
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
               {title}
