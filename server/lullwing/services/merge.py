@@ -65,6 +65,7 @@ def merge_guest_flights(
     for flight in guest_flights:
         match = matches[flight.id]
         match.marked_landed_at = match.marked_landed_at or flight.marked_landed_at
+        match.notify_enabled = match.notify_enabled or flight.notify_enabled
     return {guest_id: match.id for guest_id, match in matches.items()}
 
 

@@ -143,3 +143,8 @@ def record_statements(app):
     event.listen(get_engine(app), "before_cursor_execute", append_statement)
     yield statements
     event.remove(get_engine(app), "before_cursor_execute", append_statement)
+
+
+def omit_notifications(detail):
+    """Notification text and state follow the clock, so they differ between two reads."""
+    return {key: value for key, value in detail.items() if key != "notifications"}
