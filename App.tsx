@@ -52,8 +52,7 @@ function RestartableApp({services}: AppProps): ReactNode {
   const [retryCount, setRetryCount] = useState(0);
 
   function restartApp(): void {
-    // `loadRuntime` keeps one result per services object, so a copy repeats a failed load.
-    setRuntimePromise(runtimePromise.catch(() => loadRuntime({...services})));
+    setRuntimePromise(loadRuntime(services));
     setRetryCount(retryCount + 1);
   }
 

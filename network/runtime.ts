@@ -38,9 +38,10 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
   };
 }
 
-/** Loads what the device has stored, without the network. Later calls share the first result. */
+/** Loads what the device has stored, without the network. Later calls share the first success. */
 export function loadRuntime(services: AppServices): Promise<Runtime> {
   const runtime = runtimeByServices.get(services) ?? createRuntime(services);
   runtimeByServices.set(services, runtime);
+  runtime.catch(() => runtimeByServices.delete(services));
   return runtime;
 }

@@ -36,7 +36,7 @@ const CHIP_BY_PHASE: Record<Exclude<FlightPhase, 'upcoming' | 'departingSoon'>, 
   diverted: {label: 'Diverted', tone: 'moderate'},
   arrivalUnconfirmed: {label: 'Arrival not confirmed yet', tone: 'neutral'},
   landed: {label: 'Landed', tone: 'smooth'},
-  cancelled: {label: 'Cancelled', tone: 'moderate'},
+  cancelled: {label: 'Canceled', tone: 'moderate'},
 };
 
 export function getFlightPhase(flight: FlightSummary, nowMs: number): FlightPhase {

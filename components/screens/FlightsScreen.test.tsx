@@ -68,7 +68,7 @@ describe('the list', () => {
     api.routes['GET /flights'] = {flights: [detail.flight]};
     api.routes['GET /flights/flight-1'] = detail;
     await pullToRefresh();
-    expect(await screen.findByText('Cancelled')).toBeVisible();
+    expect(await screen.findByText('Canceled')).toBeVisible();
   });
 
   test('says that it is offline when nothing is cached', async () => {

@@ -9,6 +9,7 @@ import {useRequestSignInCode} from 'hooks/useRequestSignInCode';
 import {getErrorText, hasErrorCode} from 'network/errors';
 import type {ReactNode} from 'react';
 import {Controller, useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import type {RootScreenProps} from 'routes';
 import {useSessionStore} from 'stores/sessionStore';
 import {RULES} from 'types/generated/rules';
@@ -38,6 +39,8 @@ export function SignInEmailScreen({navigation, route}: RootScreenProps<'SignInEm
     if (request.isPending) {
       return;
     }
+    // On Android the next screen makes no room for a keyboard that is already open.
+    Keyboard.dismiss();
     request.mutate(email, {
       onSuccess: result => openCodeScreen(email, result.resendAfterSeconds),
       onError(error) {
