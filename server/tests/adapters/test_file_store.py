@@ -2,16 +2,13 @@ import socket
 
 import pytest
 
-from lullwing.adapters.file_store import (
+from lullwing.adapters.file_store import FileStoreError, MissingKeyError, open_file_store
+from lullwing.adapters.file_store.bucket import (
     CONNECT_TIMEOUT_SECONDS,
-    COPY_CHUNK_BYTES,
     MAX_ATTEMPT_COUNT,
     READ_TIMEOUT_SECONDS,
-    FileStoreError,
-    MissingKeyError,
-    copy_file_in_chunks,
-    open_file_store,
 )
+from lullwing.adapters.file_store.directory import COPY_CHUNK_BYTES, copy_file_in_chunks
 from tests.support.bucket import (
     DUMMY_CREDENTIALS,
     create_bucket,
@@ -55,10 +52,6 @@ def test_byte_ranges_behave_like_slices(store):
     assert contents == [b"0123456789", b"234", b"789", b"89", b""]
 
 
-def test_size_is_in_bytes(store):
-    assert store.get_size(KEY) == 10
-
-
 def test_listing_matches_a_prefix_at_any_depth(store, source_path):
     store.upload_file(source_path, "runs/deep/file")
     store.upload_file(source_path, "runs/other")
@@ -83,8 +76,6 @@ def test_deletion_is_idempotent(store):
 def test_missing_key_has_its_own_error(store, tmp_path):
     with pytest.raises(MissingKeyError, match="absent"):
         store.read_bytes("absent")
-    with pytest.raises(MissingKeyError):
-        store.get_size("absent")
     with pytest.raises(MissingKeyError):
         store.download_file("absent", tmp_path / "copy")
 
