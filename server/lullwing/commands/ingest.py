@@ -15,23 +15,7 @@ from lullwing.weather.run_discovery import InputRun, find_newest_run
 from lullwing.weather.scratch_directory import claim_scratch_directory
 
 
-def configure_parser(parser: argparse.ArgumentParser) -> None:
-    parser.add_argument(
-        "input_directory",
-        metavar="INPUT_DIRECTORY",
-        type=Path,
-        help="holds GRIB2 files and their .idx files, in the GFS key layout",
-    )
-    parser.add_argument(
-        "output_directory",
-        metavar="DERIVED_RUN_DIRECTORY",
-        type=Path,
-        help="a derived run in it is replaced, and other files are kept",
-    )
-    parser.set_defaults(run_command=run_ingest)
-
-
-def run_ingest(arguments: argparse.Namespace) -> None:
+def run_command(arguments: argparse.Namespace) -> None:
     input_directory, output_directory = arguments.input_directory, arguments.output_directory
     try:
         if not input_directory.is_dir():

@@ -1,14 +1,12 @@
-"""The storm cells of one model step as one file, with a spatial index for route queries."""
+"""The storm cells of one model step as one file, indexed by their bounding circles."""
 
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cached_property
 from pathlib import Path
 
 import numpy as np
-from scipy.spatial import KDTree
 
 from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, convert_to_unit_vectors
 from lullwing.domain.outline_edges import IndexArray, densify_outlines
@@ -40,27 +38,13 @@ class StormIndex:
         if flown_range_km is None:
             return []
         from_rad, to_rad = (limit_km / EARTH_RADIUS_KM for limit_km in flown_range_km)
-        radius_rad = (radius_km + BOUNDING_MARGIN_KM) / EARTH_RADIUS_KM
-        indices = np.array(self._query_tree(path, from_rad, to_rad, radius_rad), dtype=int)
-
-        x, y, _ = path.great_circle.axes @ self.center_vectors[indices].T
-        distances_rad = _compute_arc_distances_rad(x, y, from_rad, to_rad)
-        is_near = distances_rad <= self.bounding_radii_rad[indices] + radius_rad
-        return [self._build_cell(index) for index in np.sort(indices[is_near]).tolist()]
-
-    @cached_property
-    def _tree(self) -> KDTree:
-        return KDTree(self.center_vectors)
-
-    def _query_tree(
-        self, path: TimedPath, from_rad: float, to_rad: float, radius_rad: float
-    ) -> list[int]:
-        """Return the cells whose center is in a circle around the midpoint of the flown arc."""
-        middle_rad = (from_rad + to_rad) / 2
-        midpoint = [math.cos(middle_rad), math.sin(middle_rad), 0] @ path.great_circle.axes
-        search_rad = to_rad - middle_rad + radius_rad + self.bounding_radii_rad.max(initial=0)
-        chord_length = 2 * math.sin(search_rad / 2) if search_rad < math.pi else math.inf
-        return list(self._tree.query_ball_point(midpoint, chord_length))
+        limits_rad = self.bounding_radii_rad + (radius_km + BOUNDING_MARGIN_KM) / EARTH_RADIUS_KM
+        x, y, z = path.great_circle.axes @ self.center_vectors.T
+        # `z`, the sine of the cross-track angle, is a lower bound of the distance to the route.
+        indices = np.flatnonzero(np.abs(z) <= limits_rad)
+        distances_rad = _compute_arc_distances_rad(x[indices], y[indices], from_rad, to_rad)
+        is_near = distances_rad <= limits_rad[indices]
+        return [self._build_cell(index) for index in indices[is_near].tolist()]
 
     def _build_cell(self, index: int) -> StormCell:
         top_altitude_ft = float(self.top_altitudes_ft[index])
