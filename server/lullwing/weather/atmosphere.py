@@ -34,15 +34,3 @@ def convert_pressure_to_altitude_ft(pressure_pa: ArrayLike) -> FloatArray:
         TROPOPAUSE_PRESSURE_PA / np.minimum(pressure_pa, TROPOPAUSE_PRESSURE_PA)
     )
     return np.asarray((troposphere_m + stratosphere_m) / METERS_PER_FOOT, dtype=np.float64)
-
-
-def convert_altitude_to_pressure_pa(altitude_ft: ArrayLike) -> FloatArray:
-    """Return the pressure at the pressure altitude `altitude_ft`. NaN stays NaN."""
-    altitude_m = np.multiply(altitude_ft, METERS_PER_FOOT)
-    troposphere_m = np.minimum(altitude_m, TROPOPAUSE_ALTITUDE_M)
-    temperature_ratio = 1 - LAPSE_RATE_K_PER_M * troposphere_m / SEA_LEVEL_TEMPERATURE_K
-    stratosphere_ratio = np.exp((troposphere_m - altitude_m) / STRATOSPHERE_SCALE_HEIGHT_M)
-    return np.asarray(
-        SEA_LEVEL_PRESSURE_PA * temperature_ratio**PRESSURE_EXPONENT * stratosphere_ratio,
-        dtype=np.float64,
-    )

@@ -5,8 +5,11 @@ from scipy import ndimage
 
 from lullwing.domain.geodesy import Position
 from lullwing.weather.atmosphere import (
+    LAPSE_RATE_K_PER_M,
     METERS_PER_FOOT,
-    convert_altitude_to_pressure_pa,
+    PRESSURE_EXPONENT,
+    SEA_LEVEL_PRESSURE_PA,
+    SEA_LEVEL_TEMPERATURE_K,
     convert_pressure_to_altitude_ft,
 )
 from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA
@@ -72,9 +75,10 @@ def build_ground():
     height_m = build_point_grid(MOUNTAIN, MOUNTAIN_HEIGHT_M)
     # Foothills give the mountain wave fit more than one point.
     height_m = np.maximum(height_m, ndimage.maximum_filter(height_m, size=5) / 3 * (LON % 10 == 0))
+    temperature_ratio = 1 - LAPSE_RATE_K_PER_M * height_m / SEA_LEVEL_TEMPERATURE_K
     return Ground(
         height_m=height_m,
-        pressure_pa=build_grid(convert_altitude_to_pressure_pa(height_m / METERS_PER_FOOT)),
+        pressure_pa=build_grid(SEA_LEVEL_PRESSURE_PA * temperature_ratio**PRESSURE_EXPONENT),
         eastward_wind_ms=build_point_grid(MOUNTAIN, 30, background=3),
         northward_wind_ms=build_grid(-4),
     )
