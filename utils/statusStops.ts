@@ -123,7 +123,7 @@ export function describeArrivalStop(flight: FlightSummary, nowMs: number): Statu
   const hasLanded = flight.status === 'landed';
   const stop: StopRecord = {
     airport: getArrivalAirport(flight),
-    verb: hasLanded ? 'Arrived' : 'Arrives',
+    verb: hasLanded && nowMs >= Date.parse(flight.arrivalAt) ? 'Arrived' : 'Arrives',
     at: flight.arrivalAt,
     scheduledAt: flight.schedArr,
     hasEstimate: flight.estArr !== null,

@@ -23,6 +23,11 @@ export interface TitledText {
   text: string;
 }
 
+export interface LabeledValue {
+  value: string;
+  label: string;
+}
+
 /** True between the report of a diversion and the report of its airport. */
 export function isArrivalAirportUnknown({status, divertedTo}: FlightSummary): boolean {
   return status === 'diverted' && divertedTo === null;

@@ -1,6 +1,101 @@
+import {AirportReport} from 'components/arrival/AirportReport';
+import {ArrivalWeatherSummary} from 'components/arrival/ArrivalWeatherSummary';
+import {LockedArrivalCard} from 'components/arrival/LockedArrivalCard';
+import {MissingWeather} from 'components/arrival/MissingWeather';
+import {RecentArrivalsSection} from 'components/arrival/RecentArrivalsSection';
+import {DisclaimerFooter} from 'components/content/DisclaimerFooter';
+import {IconTile} from 'components/content/IconTile';
+import {ListRow} from 'components/content/ListRow';
+import {NoticeBanner} from 'components/content/NoticeBanner';
+import {RowCard} from 'components/content/RowCard';
+import {ProSection} from 'components/pro/ProSection';
+import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
-import type {FlightDetail} from 'types/generated/api';
+import type {AirportWeather, FlightDetail} from 'types/generated/api';
+import {
+  describeArrivalTime,
+  describeTimeDifference,
+  getMissingWeatherReason,
+} from 'utils/arrivalText';
+import {getArrivalAirport} from 'utils/flights';
+import {describeForecastAge} from 'utils/forecastText';
+import {isArrivalAirportUnknown} from 'utils/statusText';
+import {formatDeviceTime} from 'utils/time';
 
-export function ArrivalTab(_props: {detail: FlightDetail}): ReactNode {
-  return null;
+interface ArrivalSectionProps {
+  detail: FlightDetail;
+  weather: AirportWeather | null;
+  nowMs: number;
+}
+
+function WeatherSection({
+  detail: {flight, forecast},
+  weather,
+  nowMs,
+}: ArrivalSectionProps): ReactNode {
+  if (!weather) {
+    return <MissingWeather flight={flight} reason={getMissingWeatherReason(flight, nowMs)} />;
+  }
+  const {modelRunAt, validAt} = weather;
+  const ageText = forecast && describeForecastAge(flight, {...forecast, modelRunAt}, nowMs);
+  return (
+    <>
+      {flight.divertedTo && (
+        <NoticeBanner
+          icon="git-branch-outline"
+          tone="moderate"
+          text={`This flight was diverted, so this is the weather in ${flight.divertedTo.city}.`}
+        />
+      )}
+      {ageText !== null && <NoticeBanner icon="time-outline" text={ageText} />}
+      <ArrivalWeatherSummary
+        heading={describeArrivalTime(flight, validAt, nowMs)}
+        weather={weather}
+      />
+    </>
+  );
+}
+
+function DestinationSections({detail, weather, nowMs}: ArrivalSectionProps): ReactNode {
+  const {flight} = detail;
+  const {title, text} = describeTimeDifference(flight, nowMs);
+  const hasRecentArrivals = flight.hasLiveStatus && flight.divertedTo === null;
+  const hasReport = weather !== null || hasRecentArrivals;
+  return (
+    <>
+      <RowCard>
+        <ListRow leading={<IconTile icon="globe-outline" />} title={title} subtitle={text} />
+      </RowCard>
+      {hasReport && (
+        <ProSection
+          detail={detail}
+          lockedCard={<LockedArrivalCard hasRecentArrivals={hasRecentArrivals} />}>
+          {pro => (
+            <>
+              {weather && (
+                <AirportReport airport={getArrivalAirport(flight)} weather={weather} pro={pro} />
+              )}
+              {hasRecentArrivals && <RecentArrivalsSection arrivals={pro.recentArrivals} />}
+            </>
+          )}
+        </ProSection>
+      )}
+    </>
+  );
+}
+
+export function ArrivalTab({detail}: {detail: FlightDetail}): ReactNode {
+  const nowMs = useNow();
+  const hasDestination =
+    detail.flight.status !== 'cancelled' && !isArrivalAirportUnknown(detail.flight);
+  const weather = hasDestination ? detail.arrivalWeather : null;
+  return (
+    <>
+      <WeatherSection detail={detail} weather={weather} nowMs={nowMs} />
+      {hasDestination && <DestinationSections detail={detail} weather={weather} nowMs={nowMs} />}
+      <DisclaimerFooter
+        notes={weather ? [`Weather model run ${formatDeviceTime(weather.modelRunAt, nowMs)}`] : []}
+      />
+    </>
+  );
 }

@@ -3,18 +3,22 @@ import {OverlineText} from 'components/text/OverlineText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TILE_RADIUS} from 'theme/metrics';
-import {useIsLargeText} from 'theme/useFontScale';
+import {useFontScale, useIsLargeText} from 'theme/useFontScale';
 import {useTheme} from 'theme/useTheme';
 import type {StatusStop, StopTile} from 'utils/statusStops';
+
+/** At the default text size. With less width for the time, the tiles wrap below it. */
+const MIN_TIME_WIDTH = 112;
 
 function ValueTile({label, value, isChanged}: StopTile): ReactNode {
   const tone = isChanged ? 'moderate' : 'neutral';
   const backgroundColor = useTheme().tones[tone].tint;
+  const flexGrow = useIsLargeText() ? 1 : 0;
   return (
     <View
       accessible
       aria-label={`${label} ${value ?? 'not known'}`}
-      style={[styles.tile, {backgroundColor}]}>
+      style={[styles.tile, {backgroundColor, flexGrow}]}>
       <AppText variant="caption" color={tone}>
         {label}
       </AppText>
@@ -57,6 +61,7 @@ function StopTime({time, timeKind, scheduledTime, punctuality}: StatusStop): Rea
 /** The departure or the arrival: its time, beside tiles for the terminal, gate and belt. */
 export function StopRow({stop}: {stop: StatusStop}): ReactNode {
   const isLargeText = useIsLargeText();
+  const flexBasis = MIN_TIME_WIDTH * useFontScale();
   return (
     <View style={styles.stop}>
       <View style={[styles.line, styles.header]}>
@@ -66,10 +71,10 @@ export function StopRow({stop}: {stop: StatusStop}): ReactNode {
         {stop.date !== undefined && <AppText variant="captionStrong">{stop.date}</AppText>}
       </View>
       <View style={styles.body}>
-        <View accessible style={isLargeText ? styles.fullWidth : styles.time}>
+        <View accessible style={[styles.time, {flexBasis}]}>
           <StopTime {...stop} />
         </View>
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, isLargeText && styles.fullWidth]}>
           {stop.tiles.map(tile => (
             <ValueTile key={tile.label} {...tile} />
           ))}
@@ -85,7 +90,7 @@ const styles = StyleSheet.create({
   header: {justifyContent: 'space-between'},
   heading: {flexShrink: 1},
   body: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
-  time: {flexGrow: 1, flexBasis: 112},
+  time: {flexGrow: 1, flexShrink: 1},
   fullWidth: {width: '100%'},
   struckThrough: {textDecorationLine: 'line-through'},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%'},
