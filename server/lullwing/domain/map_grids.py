@@ -91,7 +91,7 @@ def encode_values(values: FloatArray, scale: MapScale) -> str:
     """Return one character per value. A value beyond the scale gets its nearest character."""
     characters = np.frombuffer((scale.alphabet + UNKNOWN_CODE).encode(), np.uint8)
     indices = np.floor(values / scale.step).clip(0, len(scale.alphabet) - 1)
-    return characters[np.nan_to_num(indices, nan=-1).astype(int)].tobytes().decode()
+    return bytes(characters[np.nan_to_num(indices, nan=-1).astype(int)]).decode()
 
 
 def round_values(values: FloatArray) -> list[int | None]:

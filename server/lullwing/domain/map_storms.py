@@ -51,7 +51,10 @@ class MapStormSelector:
             for storm_index, storm in enumerate(storms)
         ]
         self._cells_by_step = {
-            step: [_project_cell(path, cell.outline, None) for cell in step.cells] for step in steps
+            step: [
+                self._identify_cell(_project_cell(path, cell.outline, None)) for cell in step.cells
+            ]
+            for step in steps
         }
 
     def find_step(self, at_min: float) -> StormStep | None:
@@ -66,18 +69,19 @@ class MapStormSelector:
     def select_cells(
         self, at_min: float, grid: MapGrid, center_along_km: int
     ) -> list[MapStormCell]:
-        """Return the cells on `grid`. A forecast storm replaces the step's copy of it."""
-        forecast_cells = [
-            cell for storm, cell in self._forecast_cells if _is_current(storm, at_min)
-        ]
+        """Return the cells on `grid`, each once."""
         step = self.find_step(at_min)
-        other_cells = [
-            cell
-            for cell in (self._cells_by_step[step] if step else [])
-            if cell.overlaps_grid(grid, center_along_km)
-            and not any(map(cell.has_same_bounds, forecast_cells))
+        cells = [
+            *(self._cells_by_step[step] if step else []),
+            *(cell for storm, cell in self._forecast_cells if _is_current(storm, at_min)),
         ]
-        return [projected.cell for projected in other_cells + forecast_cells]
+        return [
+            one.cell for one in dict.fromkeys(cells) if one.overlaps_grid(grid, center_along_km)
+        ]
+
+    def _identify_cell(self, cell: ProjectedCell) -> ProjectedCell:
+        """Return the forecast's storm that is `cell`, or else `cell`."""
+        return next((one for _, one in self._forecast_cells if one.has_same_bounds(cell)), cell)
 
 
 def _is_current(storm: StormProximity, at_min: float) -> bool:
