@@ -3,13 +3,13 @@ import type {FlightSummary} from 'types/generated/api';
 export const MAP_TITLE = 'Route map';
 
 export const MAP_BENEFIT_TEXT =
-  'Slide through your flight and see the bumps, storms, clouds and winds around it.';
+  'Slide through your flight to see its bumps, storms, clouds and winds.';
 
 /** Why a flight has no map. */
 export function explainMissingMap(flight: FlightSummary): {title: string; text: string} {
   switch (flight.forecastState) {
     case 'cancelled':
-      return {title: 'This flight was cancelled', text: 'A cancelled flight has no route map.'};
+      return {title: 'This flight was canceled', text: 'A canceled flight has no route map.'};
     case 'notOpen':
       return {
         title: 'The map isn’t ready yet',

@@ -6,7 +6,7 @@ import {hasInFlightView} from 'utils/inFlightTimeline';
 import {clampMinute, type MapTimeline} from 'utils/map/mapTimeline';
 import {countMinutesBetween} from 'utils/time';
 
-export interface MapMinute {
+interface MapMinute {
   minute: number;
   selectMinute: (minute: number) => void;
   /** Present in flight, after the user has moved the scrubber. */

@@ -9,11 +9,12 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BAR_MAX_FONT_SCALE} from 'theme/typography';
+import {useFontScale} from 'theme/useFontScale';
 import {createThemedStyles} from 'theme/useTheme';
 import {MAP_LAYERS, type MapLayer} from 'utils/map/mapWeather';
 import {capitalizeText} from 'utils/text';
 
-/** On a narrower screen, the four chips fit only without their icons. */
+/** On a narrower screen or with larger text, the four chips fit only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 375;
 
 interface LayerChipProps {
@@ -24,7 +25,7 @@ interface LayerChipProps {
 
 function LayerChip({layer, isOn, onPress}: LayerChipProps): ReactNode {
   const styles = useStyles();
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICONS;
   const color = isOn ? 'onFill' : 'secondary';
   const label = capitalizeText(layer);
   return (

@@ -9,8 +9,9 @@ import {
   View,
 } from 'react-native';
 import Svg from 'react-native-svg';
+import {LIGHT_THEME} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
-import {createThemedStyles, useTheme} from 'theme/useTheme';
+import {createThemedStyles} from 'theme/useTheme';
 import {countMinutes} from 'utils/forecastPeriods';
 import {clampMinute, findAdjacentStop, type MapTimeline} from 'utils/map/mapTimeline';
 
@@ -33,8 +34,9 @@ function Track({timeline}: {timeline: MapTimeline}): ReactNode {
   );
 }
 
+/** The thumb is white in both themes, like the platform's. */
 function ThumbPlane(): ReactNode {
-  const color = useTheme().tones.primary.fill;
+  const color = LIGHT_THEME.tones.primary.fill;
   const center = THUMB_PLANE_SIZE / 2;
   return (
     <Svg width={THUMB_PLANE_SIZE} height={THUMB_PLANE_SIZE}>
@@ -124,7 +126,7 @@ const useStyles = createThemedStyles(theme => ({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: THUMB_SIZE / 2,
-    backgroundColor: theme.isDark ? theme.border : theme.surface,
+    backgroundColor: LIGHT_THEME.surface,
     boxShadow: '0 1px 6px #0A142647',
     pointerEvents: 'none',
   },

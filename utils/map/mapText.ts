@@ -65,7 +65,10 @@ export function describeWind(tailwindKmh: number | null, units: Units): MapStat 
     return {value: UNKNOWN_VALUE, label: 'wind'};
   }
   const speedKmh = Math.round(Math.abs(tailwindKmh) / WIND_STEP_KMH) * WIND_STEP_KMH;
-  return {value: formatSpeed(speedKmh, units), label: tailwindKmh < 0 ? 'headwind' : 'tailwind'};
+  return {
+    value: speedKmh === 0 ? 'None' : formatSpeed(speedKmh, units),
+    label: tailwindKmh < 0 ? 'headwind' : 'tailwind',
+  };
 }
 
 const CLOUD_VALUES: Record<CloudPosition, string> = {
@@ -109,7 +112,7 @@ export function describeMissingWeather(weather: MapWeather, frame: MapFrame): st
   if (weather.areas.some(area => area.kind === 'unknown')) {
     return frame.areStormsKnown
       ? 'Shaded areas have no forecast for this time.'
-      : 'Weather and storms are unknown for this time.';
+      : 'No weather or storm data for this time.';
   }
-  return frame.areStormsKnown ? null : 'Storm information isn’t available for this time.';
+  return frame.areStormsKnown ? null : 'Storms are unknown for this time.';
 }

@@ -8,7 +8,7 @@ const VISIBLE_COVERAGE_SHARE = 0.9;
 const AIRPORT_MARGIN_POINTS = 56;
 const MIN_CLEAR_HEIGHT_POINTS = 140;
 
-export interface MapLayout {
+interface MapLayout {
   width: number;
   height: number;
   /** The heights that controls cover. The area between them is the clear area. */
@@ -48,7 +48,7 @@ export function isInClearArea(layout: MapLayout, [x, y]: Point): boolean {
   );
 }
 
-export interface ScreenProjection {
+interface ScreenProjection {
   projectPoint: (trackPoint: Point) => Point;
   invertPoint: (screenPoint: Point) => Point;
 }
