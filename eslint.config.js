@@ -41,7 +41,15 @@ const importDirectionConfigs = LAYERS.map(({files}, layerIndex) => ({
 }));
 
 module.exports = defineConfig(
-  globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'server/.venv*', '**/vendor', 'types/generated']),
+  globalIgnores([
+    '**/.expo',
+    '**/dist',
+    'android',
+    'ios',
+    'server/.venv*',
+    '**/vendor',
+    'types/generated',
+  ]),
   js.configs.recommended,
   typescript.configs.strictTypeChecked,
   reactHooks.configs.flat.recommended,

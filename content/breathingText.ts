@@ -1,5 +1,9 @@
 import {format} from 'date-fns/format';
-import {type BreathingPattern, PATTERN_PHASES, type PhaseKind} from 'utils/breathing';
+import {
+  type BreathingPattern,
+  PATTERN_PHASES,
+  type PhaseKind,
+} from 'utils/breathing/breathingPhases';
 import {capitalizeText} from 'utils/text';
 import {formatRelativeDate, getDeviceDate} from 'utils/time';
 

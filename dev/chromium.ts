@@ -22,5 +22,8 @@ export function launchChromium(): Promise<Browser> {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   }
-  return chromium.launch({executablePath, args: ['--disable-gpu', '--disable-quic']});
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  });
 }

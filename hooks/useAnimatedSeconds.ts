@@ -6,7 +6,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {type Stopwatch} from 'utils/stopwatch';
+import {type Stopwatch} from 'utils/breathing/stopwatch';
 import {SECOND_MS} from 'utils/time';
 
 /**

@@ -1,8 +1,8 @@
 import {useStopwatch} from 'hooks/useStopwatch';
 import {useEffect, useState} from 'react';
 import {saveCompletedSession} from 'stores/breathingStore';
-import {getSessionSeconds, type SessionPlan} from 'utils/breathing';
-import {type Stopwatch} from 'utils/stopwatch';
+import {getSessionSeconds, type SessionPlan} from 'utils/breathing/breathingPhases';
+import {type Stopwatch} from 'utils/breathing/stopwatch';
 import {SECOND_MS} from 'utils/time';
 
 interface BreathingSessionState {

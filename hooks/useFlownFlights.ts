@@ -5,7 +5,7 @@ import {useRuntime} from 'hooks/useRuntime';
 import type {CachedFlightList} from 'network/flightCache';
 import {defineFlightListQuery} from 'network/flightQueries';
 import {useCallback} from 'react';
-import {selectFlownFlights} from 'utils/logbook';
+import {selectFlownFlights} from 'utils/logbook/logbookEntries';
 
 /** The logbook's flights. Structural sharing keeps the array's identity until they change. */
 export function useFlownFlights(): UseQueryResult<CachedFlightList> {

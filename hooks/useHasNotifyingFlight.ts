@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useOwnerId} from 'hooks/useOwnerId';
 import {useRuntime} from 'hooks/useRuntime';
 import {defineFlightListQuery} from 'network/flightQueries';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 
 /** Whether a listed flight has its notifications turned on. It reads the cache only. */
 export function useHasNotifyingFlight(): boolean {

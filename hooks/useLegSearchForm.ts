@@ -5,7 +5,11 @@ import {useLegSearch} from 'hooks/useLegSearch';
 import {useNow} from 'hooks/useNow';
 import {useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import type {LegList} from 'types/generated/api';
-import {createLegSearchSchema, type LegQuery, type LegSearchValues} from 'utils/flightForms';
+import {
+  createLegSearchSchema,
+  type LegQuery,
+  type LegSearchValues,
+} from 'utils/addFlight/flightForms';
 import {type CalendarDate, getDeviceDate} from 'utils/time';
 
 const DEBOUNCE_DELAY_MS = 400;

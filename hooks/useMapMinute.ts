@@ -2,7 +2,7 @@ import {useNow} from 'hooks/useNow';
 import {useTakeoff} from 'hooks/useTakeoff';
 import {useCallback, useState} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {hasInFlightView} from 'utils/inFlightTimeline';
+import {hasInFlightView} from 'utils/inFlight/inFlightTimeline';
 import {clampMinute, type MapTimeline} from 'utils/map/mapTimeline';
 import {countMinutesBetween} from 'utils/time';
 

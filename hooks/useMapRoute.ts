@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {buildMapRoute, type MapRoute} from 'utils/map/mapRoute';
-import {createRouteFrame} from 'utils/routeFrame';
 
 /** The route's frame survives a refresh of the flight, so the land is projected only once. */
 export function useMapRoute(flight: FlightSummary, forecast: Forecast): MapRoute {

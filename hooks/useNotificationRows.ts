@@ -3,7 +3,7 @@ import {useNow} from 'hooks/useNow';
 import {useNotificationStore} from 'stores/notificationStore';
 import {useSettingsStore} from 'stores/settingsStore';
 import type {FlightDetail} from 'types/generated/api';
-import {listNotificationRows, type NotificationRow} from 'utils/notificationRows';
+import {listNotificationRows, type NotificationRow} from 'utils/notifications/notificationRows';
 
 export function useNotificationRows(detail: FlightDetail): NotificationRow[] {
   const toggles = useSettingsStore(settings => settings.notificationToggles);

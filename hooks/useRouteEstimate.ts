@@ -2,7 +2,7 @@ import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useRuntime} from 'hooks/useRuntime';
 import {readBody} from 'network/apiClient';
 import type {Airport, RouteEstimate} from 'types/generated/api';
-import {isSameAirport} from 'utils/flightForms';
+import {isSameAirport} from 'utils/addFlight/flightForms';
 
 /** The typical block time and flight level, once two different airports are chosen. */
 export function useRouteEstimate(

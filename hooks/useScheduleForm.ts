@@ -10,9 +10,9 @@ import {
   type ManualFlightValues,
   MISSING_TIME_TEXT,
   type ValidManualFlight,
-} from 'utils/flightForms';
-import {parseCruiseFl} from 'utils/flightInput';
-import {type ManualArrival, resolveArrival} from 'utils/manualArrival';
+} from 'utils/addFlight/flightForms';
+import {parseCruiseFl} from 'utils/addFlight/flightInput';
+import {type ManualArrival, resolveArrival} from 'utils/addFlight/manualArrival';
 import {type CalendarDate, countMinutesBetween, getDeviceDate} from 'utils/time';
 
 const SCHEDULE_FIELDS = ['origin', 'destination', 'date', 'departureTime', 'arrivalTime'] as const;

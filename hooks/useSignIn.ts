@@ -3,7 +3,7 @@ import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useRuntime} from 'hooks/useRuntime';
 import {signInUser} from 'network/signIn';
 import type {SignInPurpose} from 'routes';
-import {buildRoutesAfterSignIn, type SignInResult} from 'utils/routesAfterSignIn';
+import {buildRoutesAfterSignIn, type SignInResult} from 'utils/account/routesAfterSignIn';
 
 /** Exchanges a code for a session, then leaves the sign-in screens and resumes `purpose`. */
 export function useSignIn(

@@ -1,7 +1,12 @@
 import {focusManager} from '@tanstack/react-query';
 import {useRuntime} from 'hooks/useRuntime';
 import {useEffect, useState} from 'react';
-import {advanceStopwatch, startStopwatch, type Stopwatch, toggleStopwatch} from 'utils/stopwatch';
+import {
+  advanceStopwatch,
+  startStopwatch,
+  type Stopwatch,
+  toggleStopwatch,
+} from 'utils/breathing/stopwatch';
 import {SECOND_MS} from 'utils/time';
 
 // A timeout that fired just before the whole second would cause a second render in that second.

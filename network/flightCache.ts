@@ -3,7 +3,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import {getFlightDetailKey, getFlightKey, getFlightListKey, type OwnerId} from 'network/queryKeys';
 import {readGuestDetails, readGuestSummaries} from 'stores/guestFlightStorage';
 import type {FlightDetail, FlightSummary} from 'types/generated/api';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 
 export interface Refreshed {
   /** The time of the last successful refresh, on the app's clock. */

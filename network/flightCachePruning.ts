@@ -3,7 +3,7 @@ import {getFlightKey, getOwnerKey, type OwnerId} from 'network/queryKeys';
 import {getRouteMapKey} from 'network/routeMapQuery';
 import type {Runtime} from 'network/runtime';
 import type {FlightSummary} from 'types/generated/api';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 
 /** The ids of the flights about which the cache holds any query. */
 export function listCachedFlightIds(queryClient: QueryClient, ownerId: OwnerId): string[] {

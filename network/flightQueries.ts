@@ -10,7 +10,7 @@ import {getFlightDetailKey, getFlightListKey, type OwnerId} from 'network/queryK
 import {prefetchRouteMap} from 'network/routeMapQuery';
 import type {Runtime} from 'network/runtime';
 import type {FlightSummary} from 'types/generated/api';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 import {HOUR_MS} from 'utils/time';
 
 /** Until its forecast opens, 36 h before departure, a flight changes about once a day. */

@@ -10,7 +10,7 @@ import {
 } from 'stores/guestFlightStorage';
 import type {StoredRecord} from 'stores/recordStorage';
 import type {FlightChanges, FlightDetail} from 'types/generated/api';
-import {isFlightListed, isSameLeg} from 'utils/flights';
+import {isFlightListed, isSameLeg} from 'utils/flights/flightSummary';
 import {createKeyedQueue} from 'utils/keyedQueue';
 
 async function readStoredFlight(flightId: string): Promise<StoredRecord<FlightDetail>> {

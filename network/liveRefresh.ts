@@ -5,7 +5,7 @@ import {syncNotifications} from 'network/notificationSync';
 import {getFlightDetailKey, getFlightListKey, type OwnerId} from 'network/queryKeys';
 import type {Runtime} from 'network/runtime';
 import type {LiveConnection} from 'services/liveUpdates';
-import {shouldPollFlight} from 'utils/flightPolling';
+import {shouldPollFlight} from 'utils/flights/flightPolling';
 import {MINUTE_MS} from 'utils/time';
 
 const POLL_INTERVAL_MS = MINUTE_MS;

@@ -12,7 +12,7 @@ import {
 import {useSessionStore} from 'stores/sessionStore';
 import {useSettingsStore} from 'stores/settingsStore';
 import type {NotificationMessage} from 'types/generated/api';
-import type {NotificationSnapshot} from 'utils/notificationPlan';
+import type {NotificationSnapshot} from 'utils/notifications/notificationPlan';
 
 function listShownIds(): string[] {
   return useNotificationStore.getState().shownMessages.map(message => message.id);

@@ -11,7 +11,7 @@ import {
 } from 'stores/notificationStore';
 import type {NotificationMessage} from 'types/generated/api';
 import {createKeyedQueue} from 'utils/keyedQueue';
-import {reconcileNotifications} from 'utils/notificationPlan';
+import {reconcileNotifications} from 'utils/notifications/notificationPlan';
 
 const QUEUE_KEY = 'notifications';
 const runInOrder = createKeyedQueue();

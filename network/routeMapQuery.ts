@@ -4,7 +4,7 @@ import {getFlightKey, type OwnerId} from 'network/queryKeys';
 import type {Runtime} from 'network/runtime';
 import {useSessionStore} from 'stores/sessionStore';
 import type {FlightDetail, Forecast, RouteMap} from 'types/generated/api';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 import {getMappableForecast} from 'utils/map/mapRoute';
 import {getMapVersion} from 'utils/map/mapWeather';
 

@@ -7,7 +7,7 @@ import {clearAccountData} from 'network/signOut';
 import {useSessionStore} from 'stores/sessionStore';
 import {useSettingsStore} from 'stores/settingsStore';
 import type {SessionCreateResult} from 'types/generated/api';
-import type {SignInResult} from 'utils/routesAfterSignIn';
+import type {SignInResult} from 'utils/account/routesAfterSignIn';
 
 /** Replaces the token of the signed-in account, and keeps its cache and unsynced settings. */
 async function renewSession(

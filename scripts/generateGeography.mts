@@ -5,8 +5,8 @@ import {geoArea, geoCentroid, geoDistance} from 'd3-geo';
 import type {MultiPolygon} from 'geojson';
 import {feature, mesh} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
-import type {EncodedGeography, EncodedShape} from 'utils/land';
-import {decodePolyline, encodePolyline, type LonLat} from 'utils/polyline';
+import type {EncodedGeography, EncodedShape} from 'utils/geometry/land';
+import {decodePolyline, encodePolyline, type LonLat} from 'utils/geometry/polyline';
 
 type Atlas = Topology<Record<'land' | 'countries', GeometryCollection>>;
 

@@ -1,6 +1,10 @@
 import {createPersistedStore} from 'stores/createPersistedStore';
 import {STORAGE_KEYS} from 'stores/storageKeys';
-import {BREATHING_PATTERNS, MAX_SESSION_MINUTES, MIN_SESSION_MINUTES} from 'utils/breathing';
+import {
+  BREATHING_PATTERNS,
+  MAX_SESSION_MINUTES,
+  MIN_SESSION_MINUTES,
+} from 'utils/breathing/breathingPhases';
 import {z} from 'zod';
 
 const DEFAULT_SESSION_MINUTES = 2;

@@ -1,6 +1,6 @@
 import {createPersistedStore} from 'stores/createPersistedStore';
 import {STORAGE_KEYS} from 'stores/storageKeys';
-import type {LocalTakeoff} from 'utils/inFlightTimeline';
+import type {LocalTakeoff} from 'utils/inFlight/inFlightTimeline';
 import {HOUR_MS} from 'utils/time';
 import {z} from 'zod';
 

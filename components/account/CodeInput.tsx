@@ -4,7 +4,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {CONTROL_RADIUS} from 'theme/metrics';
 import {createThemedStyles, useTheme} from 'theme/useTheme';
 import {RULES} from 'types/generated/rules';
-import {parseSignInCode} from 'utils/credentials';
+import {parseSignInCode} from 'utils/account/credentials';
 
 interface CodeInputProps {
   code: string;

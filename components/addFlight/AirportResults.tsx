@@ -10,7 +10,7 @@ import {useFlightList} from 'hooks/useFlightList';
 import {getErrorText} from 'network/errors';
 import type {ReactNode} from 'react';
 import type {Airport} from 'types/generated/api';
-import {listRecentAirports} from 'utils/recentAirports';
+import {listRecentAirports} from 'utils/addFlight/recentAirports';
 
 interface AirportChoiceProps {
   onSelect: (airport: Airport) => void;

@@ -1,7 +1,7 @@
 import {DayChooser} from 'components/form/DayChooser';
 import type {ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
-import type {FlightFormValues} from 'utils/flightForms';
+import type {FlightFormValues} from 'utils/addFlight/flightForms';
 import type {CalendarDate} from 'utils/time';
 
 /** The date of the surrounding flight form. It is validated as soon as it is chosen. */

@@ -12,8 +12,8 @@ import {useUpdateFlight} from 'hooks/useUpdateFlight';
 import {type ReactNode, useEffect} from 'react';
 import {FormProvider} from 'react-hook-form';
 import type {FlightSummary} from 'types/generated/api';
-import {getSavedFormValues} from 'utils/flightForms';
-import {formatFlightNumber} from 'utils/flights';
+import {getSavedFormValues} from 'utils/addFlight/flightForms';
+import {formatFlightNumber} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 
 /** Changes the date, times and altitude of a manual flight, then goes back. */

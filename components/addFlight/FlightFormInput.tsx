@@ -1,7 +1,7 @@
 import {LabeledInput} from 'components/form/LabeledInput';
 import type {ComponentProps, ReactNode} from 'react';
 import {Controller} from 'react-hook-form';
-import type {ManualFlightValues} from 'utils/flightForms';
+import type {ManualFlightValues} from 'utils/addFlight/flightForms';
 
 const MAX_INPUT_LENGTH = 20;
 

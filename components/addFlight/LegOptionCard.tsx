@@ -10,7 +10,7 @@ import {ActivityIndicator} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 import {useTheme} from 'theme/useTheme';
 import type {LegOption} from 'types/generated/api';
-import {describeLegOption, formatOperator} from 'utils/flightCardLabel';
+import {describeLegOption, formatOperator} from 'utils/flights/flightCardLabel';
 
 interface LegOptionCardProps {
   leg: LegOption;

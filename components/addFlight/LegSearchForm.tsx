@@ -10,7 +10,7 @@ import {SkeletonCards} from 'components/content/SkeletonCards';
 import {useLegSearchForm} from 'hooks/useLegSearchForm';
 import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
-import type {FlightFormValues} from 'utils/flightForms';
+import type {FlightFormValues} from 'utils/addFlight/flightForms';
 
 const MODE_OPTIONS = [
   {value: 'number', label: 'Flight number'},

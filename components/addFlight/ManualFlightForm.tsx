@@ -11,8 +11,8 @@ import {useRuntime} from 'hooks/useRuntime';
 import {useScheduleForm} from 'hooks/useScheduleForm';
 import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
-import type {FlightFormValues} from 'utils/flightForms';
-import {parseFlightNumber} from 'utils/flightInput';
+import type {FlightFormValues} from 'utils/addFlight/flightForms';
+import {parseFlightNumber} from 'utils/addFlight/flightInput';
 import {getDeviceDate} from 'utils/time';
 
 /** Adds a flight from the details on a ticket. Its props are what a search carried over. */

@@ -6,7 +6,7 @@ import {cacheAirport} from 'network/airportQueries';
 import {type ReactNode, useState} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import type {Airport} from 'types/generated/api';
-import type {FlightFormValues} from 'utils/flightForms';
+import type {FlightFormValues} from 'utils/addFlight/flightForms';
 
 interface AirportFieldProps {
   name: 'origin' | 'destination';

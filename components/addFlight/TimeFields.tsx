@@ -4,9 +4,13 @@ import {TimePickerField} from 'components/form/TimePickerField';
 import type {ReactNode} from 'react';
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import type {Airport} from 'types/generated/api';
-import type {ManualFlightValues} from 'utils/flightForms';
-import {formatDayOffset} from 'utils/localTime';
-import {describeArrival, getArrivalErrorText, type ManualArrival} from 'utils/manualArrival';
+import type {ManualFlightValues} from 'utils/addFlight/flightForms';
+import {formatDayOffset} from 'utils/addFlight/localTime';
+import {
+  describeArrival,
+  getArrivalErrorText,
+  type ManualArrival,
+} from 'utils/addFlight/manualArrival';
 
 function formatZoneCaption(airport: Airport | null): string {
   return airport ? `Local time at ${airport.iata}` : 'Local time';

@@ -6,7 +6,7 @@ import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightDetail} from 'types/generated/api';
-import {describeMissingAircraft, listAircraftFacts} from 'utils/aircraftText';
+import {describeMissingAircraft, listAircraftFacts} from 'utils/aircraft/aircraftText';
 
 export function AircraftCard({detail, nowMs}: {detail: FlightDetail; nowMs: number}): ReactNode {
   const {aircraft, flight} = detail;

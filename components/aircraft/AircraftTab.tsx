@@ -11,8 +11,8 @@ import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import type {FlightDetail} from 'types/generated/api';
-import {listFlightFacts} from 'utils/aircraftText';
-import {isAwaitingDeparture} from 'utils/inboundLeg';
+import {listFlightFacts} from 'utils/aircraft/aircraftText';
+import {isAwaitingDeparture} from 'utils/aircraft/inboundLeg';
 
 export function AircraftTab({detail}: {detail: FlightDetail}): ReactNode {
   const {flight} = detail;

@@ -14,8 +14,8 @@ import Svg, {G, Path} from 'react-native-svg';
 import {TILE_RADIUS} from 'theme/metrics';
 import {useTheme} from 'theme/useTheme';
 import type {Airport} from 'types/generated/api';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {createPreviewScene} from 'utils/map/mapPreview';
-import {createRouteFrame} from 'utils/routeFrame';
 
 const HEIGHT = 184;
 

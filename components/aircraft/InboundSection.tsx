@@ -7,8 +7,12 @@ import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightSummary, InboundLeg} from 'types/generated/api';
-import {formatFlightNumber} from 'utils/flights';
-import {describeInboundLeg, describeInboundShift, locateInboundAircraft} from 'utils/inboundLeg';
+import {
+  describeInboundLeg,
+  describeInboundShift,
+  locateInboundAircraft,
+} from 'utils/aircraft/inboundLeg';
+import {formatFlightNumber} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 
 interface InboundSectionProps {

@@ -9,7 +9,7 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Airport, AirportWeather, ProDetail} from 'types/generated/api';
-import {listAirportFacts, listWeatherHours} from 'utils/arrivalWeather';
+import {listAirportFacts, listWeatherHours} from 'utils/arrival/arrivalWeather';
 
 interface AirportReportProps {
   airport: Airport;

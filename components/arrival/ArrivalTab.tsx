@@ -16,10 +16,10 @@ import {
   describeArrivalTime,
   describeTimeDifference,
   getMissingWeatherReason,
-} from 'utils/arrivalText';
-import {getArrivalAirport} from 'utils/flights';
-import {describeForecastAge} from 'utils/forecastText';
-import {isArrivalAirportUnknown} from 'utils/statusText';
+} from 'utils/arrival/arrivalText';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {describeForecastAge} from 'utils/forecast/forecastText';
+import {isArrivalAirportUnknown} from 'utils/status/statusText';
 import {formatDeviceTime} from 'utils/time';
 
 interface ArrivalSectionProps {

@@ -8,8 +8,8 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AirportWeather} from 'types/generated/api';
-import {listWeatherFacts} from 'utils/arrivalWeather';
-import {SAMPLE_DATA_TEXT} from 'utils/flightCardLabel';
+import {listWeatherFacts} from 'utils/arrival/arrivalWeather';
+import {SAMPLE_DATA_TEXT} from 'utils/flights/flightCardLabel';
 import {formatTemperature} from 'utils/units';
 
 interface ArrivalWeatherSummaryProps {

@@ -7,7 +7,7 @@ import {View} from 'react-native';
 import {TILE_RADIUS} from 'theme/metrics';
 import {useIsLargeText} from 'theme/useFontScale';
 import {createThemedStyles} from 'theme/useTheme';
-import type {WeatherHour} from 'utils/arrivalWeather';
+import type {WeatherHour} from 'utils/arrival/arrivalWeather';
 import {formatTemperature} from 'utils/units';
 
 function HourCell({offsetHours, label, weather}: WeatherHour): ReactNode {

@@ -5,7 +5,7 @@ import {useFlightDetail} from 'hooks/useFlightDetail';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {describeMissingWeather, type MissingWeatherReason} from 'utils/arrivalText';
+import {describeMissingWeather, type MissingWeatherReason} from 'utils/arrival/arrivalText';
 
 const ICON_BY_REASON: Record<MissingWeatherReason, IconName> = {
   cancelled: 'calendar-clear-outline',

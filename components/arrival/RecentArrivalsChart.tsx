@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles, useTheme} from 'theme/useTheme';
 import type {RecentArrival} from 'types/generated/api';
-import {type ArrivalBar, createArrivalBar, describeArrival} from 'utils/recentArrivals';
+import {type ArrivalBar, createArrivalBar, describeArrival} from 'utils/arrival/recentArrivals';
 
 const LABEL_HEIGHT = 18;
 

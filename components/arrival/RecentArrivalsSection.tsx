@@ -10,7 +10,7 @@ import {
   formatArrivalsTitle,
   summarizeArrivals,
   writeChartCaption,
-} from 'utils/recentArrivals';
+} from 'utils/arrival/recentArrivals';
 
 interface RecentArrivalsProps {
   /** Null when they are not known. */

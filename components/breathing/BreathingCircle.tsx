@@ -8,7 +8,7 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
 } from 'react-native-reanimated';
-import {type BreathingPattern, getLungFullness} from 'utils/breathing';
+import {type BreathingPattern, getLungFullness} from 'utils/breathing/breathingPhases';
 
 const EXHALED_SCALE = 0.56;
 const EXHALED_OPACITY = 0.7;

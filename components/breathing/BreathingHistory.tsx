@@ -11,7 +11,7 @@ import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CompletedSession} from 'stores/breathingStore';
-import {countBreaths} from 'utils/breathing';
+import {countBreaths} from 'utils/breathing/breathingPhases';
 import {formatDuration} from 'utils/time';
 
 const MAX_ROW_COUNT = 10;

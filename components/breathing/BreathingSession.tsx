@@ -2,7 +2,7 @@ import {SessionGuide} from 'components/breathing/SessionGuide';
 import {SessionSummary} from 'components/breathing/SessionSummary';
 import {useBreathingSession} from 'hooks/useBreathingSession';
 import type {ReactNode} from 'react';
-import type {SessionPlan} from 'utils/breathing';
+import type {SessionPlan} from 'utils/breathing/breathingPhases';
 
 interface BreathingSessionProps {
   plan: SessionPlan;

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
-import {MAX_SESSION_MINUTES, MIN_SESSION_MINUTES} from 'utils/breathing';
+import {MAX_SESSION_MINUTES, MIN_SESSION_MINUTES} from 'utils/breathing/breathingPhases';
 import {formatDuration} from 'utils/time';
 
 interface LengthStepperProps {

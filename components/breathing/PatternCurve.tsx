@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import Svg, {Path} from 'react-native-svg';
-import {type BreathingPattern, getBreathSeconds, getLungFullness} from 'utils/breathing';
+import {
+  type BreathingPattern,
+  getBreathSeconds,
+  getLungFullness,
+} from 'utils/breathing/breathingPhases';
 
 const WIDTH = 100;
 const HEIGHT = 28;

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {CARD_GAP, CARD_PADDING, CARD_RADIUS} from 'theme/metrics';
 import {useIsLargeText} from 'theme/useFontScale';
 import {createThemedStyles, useTheme} from 'theme/useTheme';
-import {BREATHING_PATTERNS, type BreathingPattern} from 'utils/breathing';
+import {BREATHING_PATTERNS, type BreathingPattern} from 'utils/breathing/breathingPhases';
 
 const BORDER_WIDTH = 2;
 

@@ -4,7 +4,7 @@ import {impactAsync, ImpactFeedbackStyle} from 'expo-haptics';
 import {useKeepAwake} from 'expo-keep-awake';
 import {type ReactNode, useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import type {BreathPhase, PhaseKind} from 'utils/breathing';
+import type {BreathPhase, PhaseKind} from 'utils/breathing/breathingPhases';
 
 /** The strengths differ so that the phases can be told apart with closed eyes. */
 const HAPTIC_STYLES: Record<PhaseKind, ImpactFeedbackStyle> = {

@@ -2,7 +2,7 @@ import {BREATHING_COLORS} from 'components/breathing/breathingTheme';
 import type {ReactNode} from 'react';
 import Animated, {type SharedValue, useAnimatedProps} from 'react-native-reanimated';
 import Svg, {Circle, G} from 'react-native-svg';
-import {type BreathingPattern, getPhasePosition} from 'utils/breathing';
+import {type BreathingPattern, getPhasePosition} from 'utils/breathing/breathingPhases';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

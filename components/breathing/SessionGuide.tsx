@@ -10,8 +10,12 @@ import {formatTimeLeft, PHASE_TEXT} from 'content/breathingText';
 import {useAnimatedSeconds} from 'hooks/useAnimatedSeconds';
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {getPhasePosition, getSessionSeconds, type SessionPlan} from 'utils/breathing';
-import {type Stopwatch} from 'utils/stopwatch';
+import {
+  getPhasePosition,
+  getSessionSeconds,
+  type SessionPlan,
+} from 'utils/breathing/breathingPhases';
+import {type Stopwatch} from 'utils/breathing/stopwatch';
 import {SECOND_MS} from 'utils/time';
 
 const CIRCLE_WIDTH_RATIO = 0.87;

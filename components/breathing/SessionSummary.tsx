@@ -5,7 +5,7 @@ import {ScrollPage} from 'components/core/ScrollPage';
 import {AppText} from 'components/text/AppText';
 import {type ReactNode, useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {countBreaths, type SessionPlan} from 'utils/breathing';
+import {countBreaths, type SessionPlan} from 'utils/breathing/breathingPhases';
 import {joinWithDots} from 'utils/text';
 import {formatDuration} from 'utils/time';
 

@@ -11,7 +11,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 import {FixedTheme} from 'theme/useTheme';
-import type {SessionPlan} from 'utils/breathing';
+import type {SessionPlan} from 'utils/breathing/breathingPhases';
 import {joinWithDots} from 'utils/text';
 import {formatDuration} from 'utils/time';
 

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {Path} from 'react-native-svg';
 
 /** An airliner from above, centered on the origin, with its nose toward positive x. */
-export const PLANE_PATH =
+const PLANE_PATH =
   'M12 0C12-.9 10.2-1.5 8.6-1.5H3.6L-2.6-11H-4.8L-1.6-1.5H-7.2L-9.4-4.6H-11.2L-10 0' +
   'L-11.2 4.6H-9.4L-7.2 1.5H-1.6L-4.8 11H-2.6L3.6 1.5H8.6C10.2 1.5 12 .9 12 0Z';
-export const PLANE_PATH_SIZE = 24;
+const PLANE_PATH_SIZE = 24;
 
 interface PlaneShapeProps {
   x: number;

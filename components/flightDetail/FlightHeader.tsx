@@ -16,7 +16,7 @@ import {HEADER_THEME} from 'theme/colors';
 import {PAGE_PADDING} from 'theme/metrics';
 import {FixedTheme} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
 
 const COLLAPSE_DURATION_MS = 280;
 /** The share of the collapse at which the route summary has faded out. */

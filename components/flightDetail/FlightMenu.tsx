@@ -7,7 +7,7 @@ import {useRootNavigation} from 'hooks/useRootNavigation';
 import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
-import {formatFlightNumber} from 'utils/flights';
+import {formatFlightNumber} from 'utils/flights/flightSummary';
 
 interface FlightMenuProps {
   flight: FlightSummary;

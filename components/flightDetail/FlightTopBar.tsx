@@ -4,7 +4,7 @@ import {useNow} from 'hooks/useNow';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
+import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 import {formatRelativeDate, getAirportDate} from 'utils/time';
 

@@ -3,7 +3,7 @@ import {ConfirmPrompt} from 'components/content/ConfirmPrompt';
 import {useDeleteFlight} from 'hooks/useDeleteFlight';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
 
 export const DELETE_FLIGHT_TITLE = 'Delete this flight?';
 

@@ -12,15 +12,15 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_GAP, CARD_PADDING} from 'theme/metrics';
 import type {FlightSummary} from 'types/generated/api';
-import {getCardForecast} from 'utils/flightCardForecast';
-import {describeFlightCard, formatOperator} from 'utils/flightCardLabel';
+import {getCardForecast} from 'utils/flights/flightCardForecast';
+import {describeFlightCard, formatOperator} from 'utils/flights/flightCardLabel';
 import {
   computeFlightProgress,
   formatDepartureCountdown,
   getPhaseDetail,
-} from 'utils/flightCardStatus';
-import {getFlightPhase, getStatusChip} from 'utils/flightPhase';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
+} from 'utils/flights/flightCardStatus';
+import {getFlightPhase, getStatusChip} from 'utils/flights/flightPhase';
+import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
 
 interface FlightCardProps {
   flight: FlightSummary;

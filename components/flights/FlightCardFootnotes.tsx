@@ -2,7 +2,7 @@ import {Icon} from 'components/core/Icon';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SAMPLE_DATA_TEXT, SAVED_FOR_OFFLINE_TEXT} from 'utils/flightCardLabel';
+import {SAMPLE_DATA_TEXT, SAVED_FOR_OFFLINE_TEXT} from 'utils/flights/flightCardLabel';
 
 interface FlightCardFootnotesProps {
   isSaved: boolean;

@@ -5,7 +5,7 @@ import {IntensityStrip} from 'components/forecast/IntensityStrip';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {CardForecast, UnratedCardForecast} from 'utils/flightCardForecast';
+import type {CardForecast, UnratedCardForecast} from 'utils/flights/flightCardForecast';
 
 const UNRATED_ICONS: Record<UnratedCardForecast['kind'], IconName> = {
   notOpen: 'time-outline',

@@ -4,8 +4,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {TILE_RADIUS} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
-import type {PhaseDetail} from 'utils/flightCardStatus';
-import type {FlightPhase} from 'utils/flightPhase';
+import type {PhaseDetail} from 'utils/flights/flightCardStatus';
+import type {FlightPhase} from 'utils/flights/flightPhase';
 
 const PHASE_ICONS: Partial<Record<FlightPhase, IconName>> = {
   departingSoon: 'walk',

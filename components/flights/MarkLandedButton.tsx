@@ -6,7 +6,7 @@ import {useUpdateFlight} from 'hooks/useUpdateFlight';
 import {getErrorText} from 'network/errors';
 import {type ReactNode, useState} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
 
 /** Marks `flight` as landed after a confirmation, which stays open when the request fails. */
 export function MarkLandedButton({flight}: {flight: FlightSummary}): ReactNode {

@@ -2,7 +2,7 @@ import {PlaneShape} from 'components/core/PlaneShape';
 import type {ReactNode} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
-import {ARC_HEIGHT, ARC_WIDTH, traceRouteArc} from 'utils/routeArc';
+import {ARC_HEIGHT, ARC_WIDTH, traceRouteArc} from 'utils/flights/routeArc';
 
 const WHOLE_ARC_PATH = traceRouteArc(1).path;
 

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 import type {Airport} from 'types/generated/api';
-import {formatDayOffset} from 'utils/localTime';
+import {formatDayOffset} from 'utils/addFlight/localTime';
 import {
   countDaysBetween,
   countMinutesBetween,

@@ -12,7 +12,7 @@ import {type ReactNode, useRef} from 'react';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {CARD_GAP} from 'theme/metrics';
 import type {FlightSummary, Forecast} from 'types/generated/api';
-import {describeForecastAge, listFooterNotes} from 'utils/forecastText';
+import {describeForecastAge, listFooterNotes} from 'utils/forecast/forecastText';
 
 interface FlightForecast {
   flight: FlightSummary;

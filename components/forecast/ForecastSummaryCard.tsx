@@ -8,13 +8,13 @@ import {OverlineText} from 'components/text/OverlineText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Forecast} from 'types/generated/api';
-import {listIntensityTotals} from 'utils/forecastPeriods';
+import {listIntensityTotals} from 'utils/forecast/forecastPeriods';
 import {
   describeCruiseAltitude,
   describeOverallDuration,
   getIntensityLabel,
   getSummaryBody,
-} from 'utils/forecastText';
+} from 'utils/forecast/forecastText';
 import {formatDuration} from 'utils/time';
 
 interface ForecastSummaryCardProps {

@@ -8,8 +8,13 @@ import {PeriodRow} from 'components/forecast/PeriodRow';
 import {AppText} from 'components/text/AppText';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {countMinutes, isBumpy, type PeriodGroup, sumIntensityMinutes} from 'utils/forecastPeriods';
-import {describeStartTime, formatMinuteRange} from 'utils/forecastText';
+import {
+  countMinutes,
+  isBumpy,
+  type PeriodGroup,
+  sumIntensityMinutes,
+} from 'utils/forecast/forecastPeriods';
+import {describeStartTime, formatMinuteRange} from 'utils/forecast/forecastText';
 import {joinWithDots} from 'utils/text';
 import {formatDuration} from 'utils/time';
 

@@ -4,7 +4,7 @@ import {useNow} from 'hooks/useNow';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {type ReactNode, useEffect, useEffectEvent} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {isPastFlight} from 'utils/inFlightTimeline';
+import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
 import {formatAirportTime, formatCalendarDate, getAirportDate} from 'utils/time';
 
 const BUILD_POLL_INTERVAL_MS = 5000;

@@ -4,7 +4,7 @@ import {LightGroupRow} from 'components/forecast/LightGroupRow';
 import {PeriodRow} from 'components/forecast/PeriodRow';
 import type {ReactNode} from 'react';
 import type {Forecast} from 'types/generated/api';
-import {groupShortLightRuns, listPeriods} from 'utils/forecastPeriods';
+import {groupShortLightRuns, listPeriods} from 'utils/forecast/forecastPeriods';
 
 export function PeriodList({forecast}: {forecast: Forecast}): ReactNode {
   return (

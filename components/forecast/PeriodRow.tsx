@@ -10,8 +10,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 import type {Segment} from 'types/generated/api';
-import {countMinutes, type ForecastPeriod} from 'utils/forecastPeriods';
-import {describePeriod, formatMinuteRange, getIntensityLabel} from 'utils/forecastText';
+import {countMinutes, type ForecastPeriod} from 'utils/forecast/forecastPeriods';
+import {describePeriod, formatMinuteRange, getIntensityLabel} from 'utils/forecast/forecastText';
 import {joinWithDots} from 'utils/text';
 import {formatDuration} from 'utils/time';
 

@@ -3,8 +3,8 @@ import {type ReactNode, useId, useMemo} from 'react';
 import Svg, {Defs, Line, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {Forecast} from 'types/generated/api';
-import {INTENSITIES} from 'utils/forecastPeriods';
-import {clampCenter} from 'utils/profileLabels';
+import {INTENSITIES} from 'utils/forecast/forecastPeriods';
+import {clampCenter} from 'utils/forecast/profileLabels';
 import {
   buildProfileShapes,
   convertMinuteToX,
@@ -12,7 +12,7 @@ import {
   findPointAtX,
   GROUND_Y,
   type Point,
-} from 'utils/profileShapes';
+} from 'utils/forecast/profileShapes';
 
 const HEIGHT = GROUND_Y + 4;
 const PLANE_SIZE = 24;

@@ -8,14 +8,14 @@ import {TEXT_VARIANTS} from 'theme/typography';
 import {useFontScale} from 'theme/useFontScale';
 import {createThemedStyles} from 'theme/useTheme';
 import type {Forecast} from 'types/generated/api';
-import {describeProfile} from 'utils/forecastText';
+import {describeProfile} from 'utils/forecast/forecastText';
 import {
   type ChartLabel,
   layOutAxisLabels,
   layOutPeakLabel,
   layOutStormMarks,
   STORM_MARK_SIZE,
-} from 'utils/profileLabels';
+} from 'utils/forecast/profileLabels';
 
 const MAX_LABEL_SCALE = 1.4;
 

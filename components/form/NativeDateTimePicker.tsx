@@ -6,7 +6,7 @@ import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import type {DateTimePickerProps} from 'services/dateTimePicker';
 import {useTheme} from 'theme/useTheme';
-import {convertToUtcInstant, getLocalTime} from 'utils/localTime';
+import {convertToUtcInstant, getLocalTime} from 'utils/addFlight/localTime';
 import {getDeviceDate} from 'utils/time';
 
 type PickerMode = DateTimePickerProps['mode'];

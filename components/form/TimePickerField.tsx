@@ -1,7 +1,7 @@
 import {PickerField, type PickerFieldProps} from 'components/form/PickerField';
 import {useRuntime} from 'hooks/useRuntime';
 import {type ReactNode, useState} from 'react';
-import {formatLocalTime, type LocalTime} from 'utils/localTime';
+import {formatLocalTime, type LocalTime} from 'utils/addFlight/localTime';
 
 const INITIAL_PICKER_TIME = '12:00';
 

@@ -11,7 +11,7 @@ import type {FlightSummary} from 'types/generated/api';
 import type {Rectangle} from 'utils/globe/camera';
 import {getReplayDurationMs} from 'utils/globe/replayArc';
 import {SIDE_VIEW_HEIGHT_SHARE} from 'utils/globe/replayScene';
-import {formatFlownRoute, formatNumberAndDate} from 'utils/logbookText';
+import {formatFlownRoute, formatNumberAndDate} from 'utils/logbook/logbookText';
 
 const MIN_VIEWPORT_HEIGHT = 140;
 

@@ -11,7 +11,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_PADDING} from 'theme/metrics';
 import type {FlightSummary} from 'types/generated/api';
-import {formatFlightFacts, formatFlownRoute} from 'utils/logbookText';
+import {formatFlightFacts, formatFlownRoute} from 'utils/logbook/logbookText';
 
 /** The panel cannot scroll, and must leave room for the globe. */
 const MAX_FONT_SCALE = 1.4;

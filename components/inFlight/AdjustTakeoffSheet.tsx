@@ -5,7 +5,7 @@ import {useNow} from 'hooks/useNow';
 import {type ReactNode, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
-import {getEarliestTakeoffMs, type Takeoff} from 'utils/inFlightTimeline';
+import {getEarliestTakeoffMs, type Takeoff} from 'utils/inFlight/inFlightTimeline';
 import {joinWithDots} from 'utils/text';
 import {countMinutesBetween, formatAirportTime, formatDuration, MINUTE_MS} from 'utils/time';
 

@@ -6,8 +6,8 @@ import {AppText} from 'components/text/AppText';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CREW_RESPONSE_TEXT} from 'utils/bumpExplanation';
-import type {RideOutlook} from 'utils/inFlightText';
+import {CREW_RESPONSE_TEXT} from 'utils/inFlight/bumpExplanation';
+import type {RideOutlook} from 'utils/inFlight/inFlightText';
 
 export function CalmingActions({bumpExplanation}: {bumpExplanation: RideOutlook}): ReactNode {
   const navigation = useRootNavigation();

@@ -16,9 +16,9 @@ import {
   describeRide,
   describeStart,
   listRemainingPeriods,
-} from 'utils/inFlightText';
-import type {Takeoff, TimelinePosition} from 'utils/inFlightTimeline';
-import {describeNextStorm} from 'utils/nextStormText';
+} from 'utils/inFlight/inFlightText';
+import type {Takeoff, TimelinePosition} from 'utils/inFlight/inFlightTimeline';
+import {describeNextStorm} from 'utils/inFlight/nextStormText';
 
 /** Uses no-break spaces around numbers, so that a line never ends inside a duration. */
 function bindNumbersToUnits(text: string): string {

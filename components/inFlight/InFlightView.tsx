@@ -8,8 +8,8 @@ import {useNow} from 'hooks/useNow';
 import {useTakeoff} from 'hooks/useTakeoff';
 import type {ReactNode} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
-import {explainBumps, selectExplainers} from 'utils/bumpExplanation';
-import {locateOnTimeline} from 'utils/inFlightTimeline';
+import {explainBumps, selectExplainers} from 'utils/inFlight/bumpExplanation';
+import {locateOnTimeline} from 'utils/inFlight/inFlightTimeline';
 
 interface InFlightViewProps {
   flight: FlightSummary;

@@ -8,8 +8,8 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clearLocalTakeoff, saveLocalTakeoff} from 'stores/takeoffStore';
 import type {FlightSummary} from 'types/generated/api';
-import {describeTakeoffBasis} from 'utils/inFlightText';
-import {canMarkTakeoff, type Takeoff} from 'utils/inFlightTimeline';
+import {describeTakeoffBasis} from 'utils/inFlight/inFlightText';
+import {canMarkTakeoff, type Takeoff} from 'utils/inFlight/inFlightTimeline';
 
 interface TakeoffControlsProps {
   flight: FlightSummary;

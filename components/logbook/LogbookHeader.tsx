@@ -13,8 +13,8 @@ import {PAGE_PADDING} from 'theme/metrics';
 import {useFontScale} from 'theme/useFontScale';
 import {FixedTheme} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
-import {computeTotals} from 'utils/logbook';
-import {formatTotals} from 'utils/logbookText';
+import {computeTotals} from 'utils/logbook/logbookEntries';
+import {formatTotals} from 'utils/logbook/logbookText';
 
 const TITLE_HEIGHT = 72;
 /** The height of the globe, as a share of the window's. */

@@ -11,8 +11,8 @@ import {HEADER_COLORS} from 'theme/colors';
 import {CARD_GAP, PAGE_PADDING} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
-import {computeTotals, groupFlightsByYear} from 'utils/logbook';
-import {formatYearTotals} from 'utils/logbookText';
+import {computeTotals, groupFlightsByYear} from 'utils/logbook/logbookEntries';
+import {formatYearTotals} from 'utils/logbook/logbookText';
 
 const RENDERED_SCREEN_COUNT = 7;
 

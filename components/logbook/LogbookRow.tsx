@@ -12,7 +12,7 @@ import {View} from 'react-native';
 import {CARD_PADDING, CARD_RADIUS, PAGE_PADDING} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
-import {formatFlownRoute, formatNumberAndDate, formatSpokenRating} from 'utils/logbookText';
+import {formatFlownRoute, formatNumberAndDate, formatSpokenRating} from 'utils/logbook/logbookText';
 
 interface LogbookRowProps {
   flight: FlightSummary;

@@ -7,7 +7,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_PADDING} from 'theme/metrics';
 import type {FlightSummary} from 'types/generated/api';
-import {formatFlightFacts} from 'utils/logbookText';
+import {formatFlightFacts} from 'utils/logbook/logbookText';
 
 /** These are inline because iOS cannot present the delete sheet while a menu sheet is closing. */
 export function LogbookRowActions({flight}: {flight: FlightSummary}): ReactNode {

@@ -4,9 +4,9 @@ import type {ReactNode} from 'react';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {Forecast} from 'types/generated/api';
-import {buildCurvePath} from 'utils/drawingCurves';
-import {isBumpy} from 'utils/forecastPeriods';
-import type {Point} from 'utils/outline';
+import {isBumpy} from 'utils/forecast/forecastPeriods';
+import {buildCurvePath} from 'utils/geometry/drawingCurves';
+import type {Point} from 'utils/geometry/outline';
 
 // Centers and radii, as shares of the drawing's width and height.
 const SEAS = [

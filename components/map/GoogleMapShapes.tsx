@@ -3,6 +3,8 @@ import {Fragment, type ReactNode} from 'react';
 import {Polygon, Polyline} from 'react-native-maps';
 import type {RouteMapProps} from 'services/routeMap';
 import {useTheme} from 'theme/useTheme';
+import type {Point} from 'utils/geometry/outline';
+import type {RouteFrame} from 'utils/geometry/routeFrame';
 import {
   convertCoverageToLine,
   convertToCoordinate,
@@ -13,8 +15,6 @@ import {
 import {MAX_PIN_COUNT} from 'utils/map/mapRoute';
 import {AREA_KINDS} from 'utils/map/mapWeather';
 import {memoizeByIdentity} from 'utils/map/memoize';
-import type {Point} from 'utils/outline';
-import type {RouteFrame} from 'utils/routeFrame';
 
 const MAX_OVERLAY_COUNT = 200;
 /** The pins, the aircraft, two airports, the route's halo and base, and the coverage line. */

@@ -8,10 +8,10 @@ import {createForecast, createStorm} from 'test/factories/forecasts';
 import {createEdrCodes, createRouteMap} from 'test/factories/routeMaps';
 import {DARK_THEME, LIGHT_THEME} from 'theme/colors';
 import {FixedTheme} from 'theme/useTheme';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {buildMapRoute, layOutStormPins} from 'utils/map/mapRoute';
 import {createViewport} from 'utils/map/mapViewport';
 import {buildMapWeather} from 'utils/map/mapWeather';
-import {createRouteFrame} from 'utils/routeFrame';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // On iOS, the library asks at import whether the build has Google's view manager.

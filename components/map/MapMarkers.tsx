@@ -7,7 +7,7 @@ import {View, type ViewStyle} from 'react-native';
 import Svg from 'react-native-svg';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles, useTheme} from 'theme/useTheme';
-import type {Point} from 'utils/outline';
+import type {Point} from 'utils/geometry/outline';
 
 export const AIRPORT_MARKER_SIZE = 68;
 export const AIRCRAFT_MARKER_SIZE = 44;

@@ -12,7 +12,7 @@ import Svg from 'react-native-svg';
 import {LIGHT_THEME} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
-import {countMinutes} from 'utils/forecastPeriods';
+import {countMinutes} from 'utils/forecast/forecastPeriods';
 import {clampMinute, findAdjacentStop, type MapTimeline} from 'utils/map/mapTimeline';
 
 const THUMB_SIZE = 30;

@@ -9,7 +9,7 @@ import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {FlightSummary, Forecast} from 'types/generated/api';
-import {isBumpy} from 'utils/forecastPeriods';
+import {isBumpy} from 'utils/forecast/forecastPeriods';
 import {createPreviewScene, type PreviewScene} from 'utils/map/mapPreview';
 import {listAirportPoints} from 'utils/map/mapRoute';
 

@@ -1,6 +1,6 @@
 import {type ReactNode, useId} from 'react';
 import {Defs, Ellipse, RadialGradient, Stop} from 'react-native-svg';
-import type {Point} from 'utils/outline';
+import type {Point} from 'utils/geometry/outline';
 
 /** The opacity of a blurred disc, from its center to its edge. */
 const FALLOFF = [1, 0.92, 0.68, 0.34, 0.1, 0];

@@ -5,10 +5,10 @@ import {memo, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import type {RouteMapProps} from 'services/routeMap';
+import {translatePoint} from 'utils/geometry/outline';
 import {projectRouteLand} from 'utils/map/mapLand';
 import {computeSteadyAngleDeg} from 'utils/map/mapRoute';
 import {createScreenProjection} from 'utils/map/mapViewport';
-import {translatePoint} from 'utils/outline';
 
 const REDRAW_STEP_POINTS = 48;
 /** The drawing extends this far beyond each side of the map, so it can move without a redraw. */

@@ -1,9 +1,9 @@
 import {getAreaStroke, LINE_WIDTHS, useMapPalette} from 'components/map/mapPalette';
 import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
+import {formatRingPath, type Point} from 'utils/geometry/outline';
 import {listCoverageCorners, type MapWeather, type WeatherArea} from 'utils/map/mapWeather';
 import {memoizeByIdentity} from 'utils/map/memoize';
-import {formatRingPath, type Point} from 'utils/outline';
 
 /** The gray surround of the coverage, as a multiple of its size. No screen reaches beyond it. */
 const SURROUND_SCALE = 4;

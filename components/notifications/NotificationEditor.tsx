@@ -11,7 +11,7 @@ import {useSetFlightNotifications} from 'hooks/useSetFlightNotifications';
 import {getErrorText} from 'network/errors';
 import type {ReactNode} from 'react';
 import type {FlightDetail} from 'types/generated/api';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
+import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 
 interface NotificationEditorProps {

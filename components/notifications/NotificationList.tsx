@@ -6,7 +6,7 @@ import {ProChip} from 'components/pro/ProChip';
 import {AppText} from 'components/text/AppText';
 import {NOTIFICATION_KINDS} from 'content/notificationKinds';
 import type {ReactNode} from 'react';
-import type {NotificationRow, RowStatus} from 'utils/notificationRows';
+import type {NotificationRow, RowStatus} from 'utils/notifications/notificationRows';
 
 const CHIP_BY_STATUS: Partial<Record<RowStatus, ReactNode>> = {
   sent: <ToneChip label="Sent" tone="smooth" />,

@@ -15,8 +15,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CARD_GAP} from 'theme/metrics';
 import type {FlightDetail} from 'types/generated/api';
-import {formatFlightNumber} from 'utils/flights';
-import {summarizeUpcomingRows} from 'utils/notificationRows';
+import {formatFlightNumber} from 'utils/flights/flightSummary';
+import {summarizeUpcomingRows} from 'utils/notifications/notificationRows';
 
 interface NotificationPreviewProps {
   detail: FlightDetail;

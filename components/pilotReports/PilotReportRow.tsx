@@ -7,7 +7,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from 'theme/colors';
 import type {Agreement, PilotReport} from 'types/generated/api';
-import {describePilotReport} from 'utils/pilotReportText';
+import {describePilotReport} from 'utils/forecast/pilotReportText';
 
 const AGREEMENT_CHIPS: Record<Agreement, {label: string; tone: Tone}> = {
   agrees: {label: 'Agrees', tone: 'smooth'},

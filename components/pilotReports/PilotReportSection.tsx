@@ -13,7 +13,7 @@ import {
   explainMissingReports,
   selectCollapsedReports,
   summarizeAgreement,
-} from 'utils/pilotReportText';
+} from 'utils/forecast/pilotReportText';
 
 interface PilotReportSectionProps {
   flight: FlightSummary;

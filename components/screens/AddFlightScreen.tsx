@@ -7,7 +7,7 @@ import {TopBar} from 'components/core/TopBar';
 import {useCapabilities} from 'hooks/useCapabilities';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
-import type {FlightFormValues} from 'utils/flightForms';
+import type {FlightFormValues} from 'utils/addFlight/flightForms';
 
 export function AddFlightScreen({navigation}: RootScreenProps<'AddFlight'>): ReactNode {
   const query = useCapabilities();

@@ -12,7 +12,7 @@ import {AppText} from 'components/text/AppText';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import {useBreathingStore} from 'stores/breathingStore';
-import {countBreaths} from 'utils/breathing';
+import {countBreaths} from 'utils/breathing/breathingPhases';
 
 export function BreatheScreen(): ReactNode {
   const navigation = useRootNavigation();

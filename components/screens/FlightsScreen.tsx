@@ -11,7 +11,7 @@ import {useFlightList} from 'hooks/useFlightList';
 import {useNow} from 'hooks/useNow';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
-import {isFlightListed} from 'utils/flights';
+import {isFlightListed} from 'utils/flights/flightSummary';
 
 export function FlightsScreen(): ReactNode {
   const navigation = useRootNavigation();

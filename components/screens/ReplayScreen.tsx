@@ -4,9 +4,10 @@ import {ScreenFrame} from 'components/core/ScreenFrame';
 import {ScrollPage} from 'components/core/ScrollPage';
 import {TopBar} from 'components/core/TopBar';
 import {FlightReplay} from 'components/globe/FlightReplay';
+import {useBackSwipeLock} from 'hooks/useBackSwipeLock';
 import {useFlightList} from 'hooks/useFlightList';
 import {useIsPro} from 'hooks/useIsPro';
-import {type ReactNode, useLayoutEffect} from 'react';
+import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
 import {DARK_THEME} from 'theme/colors';
 import {FixedTheme} from 'theme/useTheme';
@@ -15,9 +16,7 @@ export function ReplayScreen({navigation, route}: RootScreenProps<'Replay'>): Re
   const query = useFlightList();
   const isPro = useIsPro();
   const flight = query.data?.flights.find(({id}) => id === route.params.flightId);
-
-  // From iOS 26 a swipe anywhere goes back, which would take drags from the progress bar.
-  useLayoutEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
+  useBackSwipeLock(false);
 
   const fallback = query.data ? (
     <EmptyState

@@ -14,7 +14,7 @@ import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
 import {RULES} from 'types/generated/rules';
-import {getShareExpiryMs} from 'utils/shareLink';
+import {getShareExpiryMs} from 'utils/flights/shareLink';
 
 export function ShareFlightScreen({navigation, route}: RootScreenProps<'ShareFlight'>): ReactNode {
   const {flightId} = route.params;

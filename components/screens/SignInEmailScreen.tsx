@@ -13,7 +13,7 @@ import {Keyboard} from 'react-native';
 import type {RootScreenProps} from 'routes';
 import {useSessionStore} from 'stores/sessionStore';
 import {RULES} from 'types/generated/rules';
-import {emailFormSchema} from 'utils/credentials';
+import {emailFormSchema} from 'utils/account/credentials';
 
 const INTRODUCTIONS = {
   upgrade: {title: 'Sign in for Pro', reason: 'Pro stays with your account, on any phone.'},

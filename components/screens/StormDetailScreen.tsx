@@ -9,7 +9,7 @@ import {StormPager} from 'components/storms/StormPager';
 import {useFlightDetail} from 'hooks/useFlightDetail';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
-import {explainMissingStorm} from 'utils/stormDetailText';
+import {explainMissingStorm} from 'utils/storms/stormDetailText';
 
 export function StormDetailScreen({route, navigation}: RootScreenProps<'StormDetail'>): ReactNode {
   const {flightId, stormIndex} = route.params;

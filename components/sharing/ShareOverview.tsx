@@ -10,8 +10,8 @@ import {StyleSheet, View} from 'react-native';
 import {CARD_GAP} from 'theme/metrics';
 import type {FlightSummary} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
-import {computeFlightProgress} from 'utils/flightCardStatus';
-import {formatShareExpiry} from 'utils/shareLink';
+import {computeFlightProgress} from 'utils/flights/flightCardStatus';
+import {formatShareExpiry} from 'utils/flights/shareLink';
 
 /** What the shared page shows, and the state of its link. */
 export function ShareOverview({flight, nowMs}: {flight: FlightSummary; nowMs: number}): ReactNode {

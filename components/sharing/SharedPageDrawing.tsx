@@ -9,7 +9,7 @@ import {CARD_RADIUS, TILE_RADIUS} from 'theme/metrics';
 import {FixedFontScale} from 'theme/useFontScale';
 import {createThemedStyles, FixedTheme} from 'theme/useTheme';
 import type {Airport, FlightSummary} from 'types/generated/api';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights';
+import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
 import {formatAirportTime} from 'utils/time';
 
 interface StopLabelProps {

@@ -6,9 +6,9 @@ import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
-import {computeFlightProgress} from 'utils/flightCardStatus';
-import {type FlightPhase, getFlightPhase, getStatusChip} from 'utils/flightPhase';
-import {describeProgress} from 'utils/statusText';
+import {computeFlightProgress} from 'utils/flights/flightCardStatus';
+import {type FlightPhase, getFlightPhase, getStatusChip} from 'utils/flights/flightPhase';
+import {describeProgress} from 'utils/status/statusText';
 import {formatDuration} from 'utils/time';
 
 /** In every other phase, the chip would repeat the current step or the notice above. */

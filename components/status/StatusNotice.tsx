@@ -4,8 +4,8 @@ import {NoticeCard} from 'components/status/NoticeCard';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {getFlightPhase} from 'utils/flightPhase';
-import {describeDiversion} from 'utils/statusText';
+import {getFlightPhase} from 'utils/flights/flightPhase';
+import {describeDiversion} from 'utils/status/statusText';
 
 /** Leads the tab when the flight is canceled, diverted or past its arrival with no landing. */
 export function StatusNotice({flight, nowMs}: {flight: FlightSummary; nowMs: number}): ReactNode {

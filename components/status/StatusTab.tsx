@@ -11,8 +11,8 @@ import {AppText} from 'components/text/AppText';
 import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import type {FlightDetail} from 'types/generated/api';
-import {describeArrivalStop, describeDepartureStop} from 'utils/statusStops';
-import {describeStatusAge} from 'utils/statusText';
+import {describeArrivalStop, describeDepartureStop} from 'utils/status/statusStops';
+import {describeStatusAge} from 'utils/status/statusText';
 
 function LiveUpdates({detail, nowMs}: {detail: FlightDetail; nowMs: number}): ReactNode {
   const statusAge = describeStatusAge(detail.flight, nowMs);

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {TILE_RADIUS} from 'theme/metrics';
 import {useFontScale, useIsLargeText} from 'theme/useFontScale';
 import {useTheme} from 'theme/useTheme';
-import type {StatusStop, StopTile} from 'utils/statusStops';
+import type {StatusStop, StopTile} from 'utils/status/statusStops';
 
 /** At the default text size. With less width for the time, the tiles wrap below it. */
 const MIN_TIME_WIDTH = 112;

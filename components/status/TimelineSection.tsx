@@ -8,9 +8,9 @@ import {AppText} from 'components/text/AppText';
 import {type ReactNode, useMemo} from 'react';
 import {View} from 'react-native';
 import type {FlightSummary, TimelineEvent} from 'types/generated/api';
-import {isPastFlight} from 'utils/inFlightTimeline';
+import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
+import {listTimelineEntries, type TimelineEntry} from 'utils/status/timelineText';
 import {formatDeviceTime} from 'utils/time';
-import {listTimelineEntries, type TimelineEntry} from 'utils/timelineText';
 
 function TimelineRow({entry, nowMs}: {entry: TimelineEntry; nowMs: number}): ReactNode {
   const isGateChange = entry.kind === 'gate' && entry.oldValue !== null;

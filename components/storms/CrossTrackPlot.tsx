@@ -7,14 +7,14 @@ import {TILE_RADIUS} from 'theme/metrics';
 import {useTheme} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
-import {formatRingPath} from 'utils/outline';
+import {formatRingPath} from 'utils/geometry/outline';
 import {
   type ChartCell,
   type ChartLayout,
   PLOT_HEIGHT,
   POINTS_PER_KM,
   ROUTE_Y,
-} from 'utils/stormChartLayout';
+} from 'utils/storms/stormChartLayout';
 import {formatDistance} from 'utils/units';
 
 export const AXIS_WIDTH = 46;

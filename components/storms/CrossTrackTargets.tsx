@@ -6,8 +6,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
-import {type ChartLayout, PIN_RADIUS} from 'utils/stormChartLayout';
-import {describeStormPosition} from 'utils/stormText';
+import {type ChartLayout, PIN_RADIUS} from 'utils/storms/stormChartLayout';
+import {describeStormPosition} from 'utils/storms/stormText';
 import {formatCount} from 'utils/units';
 
 interface CrossTrackTargetsProps {

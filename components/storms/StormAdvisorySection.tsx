@@ -8,7 +8,7 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Airport, Forecast} from 'types/generated/api';
-import {describeAdvisory, explainAdvisories} from 'utils/stormSummaryText';
+import {describeAdvisory, explainAdvisories} from 'utils/storms/stormSummaryText';
 
 interface StormAdvisorySectionProps {
   forecast: Forecast;

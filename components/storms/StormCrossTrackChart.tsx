@@ -7,15 +7,15 @@ import {useUnits} from 'hooks/useUnits';
 import {type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightSummary, Forecast} from 'types/generated/api';
-import {createRouteFrame} from 'utils/routeFrame';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {
   computeCloseUpLayout,
   computeOverviewLayout,
   groupStormsForCloseUps,
-} from 'utils/stormChartLayout';
-import {formatStormNumbers} from 'utils/stormGroups';
-import {describeStormChart} from 'utils/stormSummaryText';
-import {describePassingPeriod} from 'utils/stormText';
+} from 'utils/storms/stormChartLayout';
+import {formatStormNumbers} from 'utils/storms/stormGroups';
+import {describeStormChart} from 'utils/storms/stormSummaryText';
+import {describePassingPeriod} from 'utils/storms/stormText';
 import {capitalizeText} from 'utils/text';
 
 const ZOOM_OPTIONS = [

@@ -13,14 +13,18 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightSummary, Forecast, StormProximity} from 'types/generated/api';
-import {describeClockTime, describeCrewResponse, listStormStats} from 'utils/stormDetailText';
+import {
+  describeClockTime,
+  describeCrewResponse,
+  listStormStats,
+} from 'utils/storms/stormDetailText';
 import {
   describePassingTime,
   describeStormLocation,
   describeStormMotion,
   describeStormPosition,
   STORM_UNCERTAINTY_NOTE,
-} from 'utils/stormText';
+} from 'utils/storms/stormText';
 import {capitalizeText} from 'utils/text';
 
 interface StormDetailProps {

@@ -6,8 +6,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_PADDING} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 import type {StormProximity} from 'types/generated/api';
-import {describeNextStorm} from 'utils/stormDetailText';
-import {describeStormPosition} from 'utils/stormText';
+import {describeNextStorm} from 'utils/storms/stormDetailText';
+import {describeStormPosition} from 'utils/storms/stormText';
 
 const BAR_PADDING = 8;
 

@@ -8,10 +8,10 @@ import {View} from 'react-native';
 import Svg, {Circle, ClipPath, Defs, G, Line, Path, RadialGradient, Stop} from 'react-native-svg';
 import {createThemedStyles, useTheme} from 'theme/useTheme';
 import type {Forecast, StormProximity} from 'types/generated/api';
-import {formatRingPath} from 'utils/outline';
-import {createRouteFrame} from 'utils/routeFrame';
-import {computeRingLayout, type RingLayout, STORM_ICON_RADIUS} from 'utils/stormRingLayout';
-import {describeStormMotion, describeStormPosition} from 'utils/stormText';
+import {formatRingPath} from 'utils/geometry/outline';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
+import {computeRingLayout, type RingLayout, STORM_ICON_RADIUS} from 'utils/storms/stormRingLayout';
+import {describeStormMotion, describeStormPosition} from 'utils/storms/stormText';
 import {formatDistance} from 'utils/units';
 
 const MAX_SIZE = 420;

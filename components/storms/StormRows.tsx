@@ -7,14 +7,14 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 import type {Forecast} from 'types/generated/api';
-import {formatStormNumbers, type IndexedStorm, type StormGroup} from 'utils/stormGroups';
+import {formatStormNumbers, type IndexedStorm, type StormGroup} from 'utils/storms/stormGroups';
 import {
   describePassingPeriod,
   describePassingTime,
   describeStormLocation,
   describeStormPosition,
   ROUTING_TEXT,
-} from 'utils/stormText';
+} from 'utils/storms/stormText';
 import {capitalizeText, joinWithDots} from 'utils/text';
 
 interface RowProps {

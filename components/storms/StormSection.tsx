@@ -12,9 +12,9 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
-import {groupStormsForList} from 'utils/stormGroups';
-import {explainAdvisories, explainEmptyStormList} from 'utils/stormSummaryText';
-import {STORM_UNCERTAINTY_NOTE} from 'utils/stormText';
+import {groupStormsForList} from 'utils/storms/stormGroups';
+import {explainAdvisories, explainEmptyStormList} from 'utils/storms/stormSummaryText';
+import {STORM_UNCERTAINTY_NOTE} from 'utils/storms/stormText';
 import {formatDistance} from 'utils/units';
 
 interface StormSectionProps {

@@ -4,7 +4,7 @@ import {StormSummaryTile} from 'components/storms/StormSummaryTile';
 import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import type {Forecast} from 'types/generated/api';
-import {summarizeStorms} from 'utils/stormSummaryText';
+import {summarizeStorms} from 'utils/storms/stormSummaryText';
 
 interface StormSummaryCardProps {
   forecast: Forecast;

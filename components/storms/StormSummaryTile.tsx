@@ -1,6 +1,6 @@
 import {IconTile} from 'components/content/IconTile';
 import type {ReactNode} from 'react';
-import type {StormSummary} from 'utils/stormSummaryText';
+import type {StormSummary} from 'utils/storms/stormSummaryText';
 
 const TILE_PROPS = {
   unknown: {tone: 'neutral', icon: 'help'},

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createForecast, createSegment, createStorm} from 'test/factories/forecasts';
-import {INTENSITIES} from 'utils/forecastPeriods';
+import {INTENSITIES} from 'utils/forecast/forecastPeriods';
 
 /** A forecast from consecutive `[intensity, minutes]` pairs. A null intensity is a coverage gap. */
 export function createBandedForecast(bands, overrides = {}) {

@@ -1,5 +1,5 @@
 import {createForecast} from 'test/factories/forecasts';
-import {convertToTrackPoint, createRouteFrame} from 'utils/routeFrame';
+import {convertToTrackPoint, createRouteFrame} from 'utils/geometry/routeFrame';
 
 const ALPHABET = '0123456789';
 const EDR_GRID = {columnCount: 29, rowCount: 25, spacingKm: 125};

@@ -1,6 +1,6 @@
 import {JFK, SFO} from 'test/factories/airports';
 import {createStorm} from 'test/factories/forecasts';
-import {convertToPosition, createRouteFrame} from 'utils/routeFrame';
+import {convertToPosition, createRouteFrame} from 'utils/geometry/routeFrame';
 
 export const SAMPLE_FRAME = createRouteFrame(SFO, JFK);
 

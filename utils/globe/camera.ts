@@ -1,11 +1,11 @@
 import {geoOrthographic, type GeoProjection} from 'd3-geo';
+import type {LonLat} from 'utils/geometry/polyline';
 import {
   computeAngleDeg,
   computeBearingDeg,
   DEGREES_PER_RADIAN,
   movePosition,
 } from 'utils/globe/sphere';
-import type {LonLat} from 'utils/polyline';
 
 /** Antipodal airports both lie exactly on the horizon, up to a rounding error. */
 const HORIZON_ANGLE_DEG = 90 + 1e-6;

@@ -1,13 +1,13 @@
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
+import type {LonLat} from 'utils/geometry/polyline';
 import {
   computeAngleDeg,
   computeBearingDeg,
   getAirportPosition,
   movePosition,
 } from 'utils/globe/sphere';
-import {hasReturnedToOrigin} from 'utils/logbook';
-import type {LonLat} from 'utils/polyline';
+import {hasReturnedToOrigin} from 'utils/logbook/logbookEntries';
 
 const SEGMENT_COUNT = 96;
 const RETURN_LOOP_LENGTH_DEG = 3;

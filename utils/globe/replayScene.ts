@@ -1,5 +1,5 @@
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
 import {
   type AirportLabel,
   type AirportMarker,
@@ -10,7 +10,7 @@ import {buildReplayArc, getArcFrame, type ReplayArc} from 'utils/globe/replayArc
 import {createReplayCamera, type ReplayLayout} from 'utils/globe/replayCamera';
 import {buildReplayRoute} from 'utils/globe/replayRoute';
 import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
-import {hasReturnedToOrigin} from 'utils/logbook';
+import {hasReturnedToOrigin} from 'utils/logbook/logbookEntries';
 
 /** The arc's height is exaggerated: a share of the route's length, up to a share of the radius. */
 const ARC_HEIGHT_LENGTH_SHARE = 0.2;

@@ -1,6 +1,6 @@
 import {geoDistance, geoRotation} from 'd3-geo';
 import type {Airport} from 'types/generated/api';
-import type {LonLat} from 'utils/polyline';
+import type {LonLat} from 'utils/geometry/polyline';
 
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 

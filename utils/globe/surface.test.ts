@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {ANY_POSITION, measureDistance, parsePathPoints} from 'test/support/globe';
+import {getWorldGeography} from 'utils/geometry/land';
 import {createPointProjector} from 'utils/globe/camera';
 import {projectSurface} from 'utils/globe/surface';
-import {getWorldGeography} from 'utils/land';
 
 function createCamera(nadir, radius) {
   return {canvas: {width: 400, height: 400}, nadir, rollDeg: 0, center: {x: 200, y: 200}, radius};

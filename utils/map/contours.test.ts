@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import {computeSignedDistance} from 'utils/geometry/outline';
 import {createPaddedGrid, traceAreas} from 'utils/map/contours';
-import {computeSignedDistance} from 'utils/outline';
 
 function createGrid(size, getValue) {
   return createPaddedGrid({columnCount: size, rowCount: size}, index =>

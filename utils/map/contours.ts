@@ -1,5 +1,5 @@
 // Marching squares. Coordinates are fractional column and row indices.
-import {computeSignedDistance, type Point} from 'utils/outline';
+import {computeSignedDistance, type Point} from 'utils/geometry/outline';
 
 /** Values row by row, with a border of NaN one point wide, so that every contour closes. */
 export interface PaddedGrid {

@@ -1,9 +1,9 @@
 import {HKG, HND, JFK, LAX, LHR, SFO, SYD} from 'test/factories/airports';
 import {createForecast} from 'test/factories/forecasts';
 import {createEdrCodes, createRouteMap} from 'test/factories/routeMaps';
+import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {computeZoom, isPolarRoute, limitWeatherShapes} from 'utils/map/googleGeometry';
 import {buildMapWeather} from 'utils/map/mapWeather';
-import {createRouteFrame} from 'utils/routeFrame';
 
 function buildWeather(frameOverrides) {
   const map = createRouteMap(createForecast(), {centerAlongKm: 0, ...frameOverrides});

@@ -1,9 +1,9 @@
 // Adapts the map's geometry to Google Maps: coordinates, zoom and the limit on native overlays.
+import {type Point, translatePoint} from 'utils/geometry/outline';
+import {convertToPosition, convertToTrackPoint, type RouteFrame} from 'utils/geometry/routeFrame';
 import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
 import {computeRingArea} from 'utils/map/contours';
 import {type Coverage, listCoverageCorners, type MapWeather} from 'utils/map/mapWeather';
-import {type Point, translatePoint} from 'utils/outline';
-import {convertToPosition, convertToTrackPoint, type RouteFrame} from 'utils/routeFrame';
 
 const EQUATOR_LENGTH_KM = 40_075;
 const WORLD_WIDTH_POINTS_AT_ZOOM_0 = 256;

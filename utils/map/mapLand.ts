@@ -1,10 +1,10 @@
 import {geoDistance, geoEquirectangular, geoGraticule10, geoPath, type GeoProjection} from 'd3-geo';
+import {getRegionalGeography, getWorldGeography} from 'utils/geometry/land';
+import type {Point} from 'utils/geometry/outline';
+import type {LonLat} from 'utils/geometry/polyline';
+import {convertToPosition, type RouteFrame} from 'utils/geometry/routeFrame';
 import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
-import {getRegionalGeography, getWorldGeography} from 'utils/land';
 import {computeScreenAngleDeg} from 'utils/map/mapRoute';
-import type {Point} from 'utils/outline';
-import type {LonLat} from 'utils/polyline';
-import {convertToPosition, type RouteFrame} from 'utils/routeFrame';
 
 /** A larger region has too many positions at the finer scale to project on a phone. */
 const MAX_REGIONAL_RADIUS_DEG = 30;

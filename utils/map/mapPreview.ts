@@ -1,11 +1,11 @@
 // The whole route on a small picture, for the card that opens the map.
 import {geoAzimuthalEquidistant, type GeoProjection} from 'd3-geo';
 import type {RouteSide, StormProximity} from 'types/generated/api';
-import {buildCurvePath, getEndAngleDeg} from 'utils/drawingCurves';
+import {buildCurvePath, getEndAngleDeg} from 'utils/geometry/drawingCurves';
+import {computeDistance, type Point} from 'utils/geometry/outline';
+import type {RouteFrame} from 'utils/geometry/routeFrame';
 import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
 import {convertToLonLat, type LandPaths, projectLand} from 'utils/map/mapLand';
-import {computeDistance, type Point} from 'utils/outline';
-import type {RouteFrame} from 'utils/routeFrame';
 
 const HORIZONTAL_MARGIN_POINTS = 40;
 /** Leaves room for an airport's code above or below its dot. */

@@ -1,6 +1,8 @@
 import {BOS, HKG, JFK, LAX, SFO, SYD} from 'test/factories/airports';
 import {createFlight} from 'test/factories/flights';
 import {createForecast, createStorm} from 'test/factories/forecasts';
+import {computeSignedDistance} from 'utils/geometry/outline';
+import {convertToPosition, convertToTrackPoint, createRouteFrame} from 'utils/geometry/routeFrame';
 import {projectRouteLand} from 'utils/map/mapLand';
 import {createPreviewScene} from 'utils/map/mapPreview';
 import {
@@ -9,8 +11,6 @@ import {
   layOutStormPins,
   listAirportPoints,
 } from 'utils/map/mapRoute';
-import {computeSignedDistance} from 'utils/outline';
-import {convertToPosition, convertToTrackPoint, createRouteFrame} from 'utils/routeFrame';
 
 const FRAME = createRouteFrame(SFO, JFK);
 

@@ -8,17 +8,17 @@ import type {
   StormProximity,
   Units,
 } from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
-import {getMapVersion} from 'utils/map/mapWeather';
-import {computeDistance, type Point} from 'utils/outline';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {computeDistance, type Point} from 'utils/geometry/outline';
 import {
   computeCourseDeg,
   convertToPosition,
   convertToTrackPoint,
   type RouteFrame,
-} from 'utils/routeFrame';
-import {describeStormPosition} from 'utils/stormText';
+} from 'utils/geometry/routeFrame';
+import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
+import {getMapVersion} from 'utils/map/mapWeather';
+import {describeStormPosition} from 'utils/storms/stormText';
 
 /** From a storm's nearest edge, so that the pin covers neither the route nor a small cell. */
 const PIN_OFFSET_POINTS = 30;

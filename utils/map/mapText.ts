@@ -3,7 +3,7 @@ import type {CloudPosition, Forecast, MapFrame, Units} from 'types/generated/api
 import type {MapRoute} from 'utils/map/mapRoute';
 import type {MapMoment} from 'utils/map/mapTimeline';
 import type {MapWeather} from 'utils/map/mapWeather';
-import {describePassingTime} from 'utils/stormText';
+import {describePassingTime} from 'utils/storms/stormText';
 import {capitalizeText} from 'utils/text';
 import {formatAltitude, formatSpeed} from 'utils/units';
 

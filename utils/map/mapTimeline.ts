@@ -8,7 +8,12 @@ import type {
   MapTrackPoint,
   RouteMap,
 } from 'types/generated/api';
-import {countMinutes, groupByIntensity, listPeriods, type MinuteRange} from 'utils/forecastPeriods';
+import {
+  countMinutes,
+  groupByIntensity,
+  listPeriods,
+  type MinuteRange,
+} from 'utils/forecast/forecastPeriods';
 import {countMinutesBetween} from 'utils/time';
 
 const MAX_STEP_COUNT = 30;

@@ -1,7 +1,7 @@
 // What part of the route is on the screen. Screen lengths are in points.
 import type {MapGrid} from 'types/generated/api';
+import type {Point} from 'utils/geometry/outline';
 import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
-import type {Point} from 'utils/outline';
 
 /** The corners of the clear area reach this share of the way to the edge of the weather. */
 const VISIBLE_COVERAGE_SHARE = 0.9;

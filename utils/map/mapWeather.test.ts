@@ -1,5 +1,6 @@
 import {createForecast, createStorm} from 'test/factories/forecasts';
 import {createEdrCodes, createRouteMap} from 'test/factories/routeMaps';
+import {computeSignedDistance} from 'utils/geometry/outline';
 import {
   adaptMapToForecast,
   buildMapWeather,
@@ -7,7 +8,6 @@ import {
   selectLayers,
 } from 'utils/map/mapWeather';
 import {buildWindArrows} from 'utils/map/windArrows';
-import {computeSignedDistance} from 'utils/outline';
 
 const FORECAST = createForecast({storms: [createStorm()]});
 

@@ -1,8 +1,8 @@
 // The layer geometry that both maps draw. A point is its along-track and cross-track kilometers.
 import type {Forecast, MapFrame, MapGrid, MapScale, RouteMap} from 'types/generated/api';
+import {computeSignedDistance, type Point, smoothRing} from 'utils/geometry/outline';
 import {type Area, createPaddedGrid, type PaddedGrid, traceAreas} from 'utils/map/contours';
 import {buildWindArrows} from 'utils/map/windArrows';
-import {computeSignedDistance, type Point, smoothRing} from 'utils/outline';
 
 export const MAP_LAYERS = ['turbulence', 'storms', 'clouds', 'winds'] as const;
 export type MapLayer = (typeof MAP_LAYERS)[number];

@@ -1,5 +1,5 @@
 import type {MapFrame, MapGrid} from 'types/generated/api';
-import {type Point, translatePoint} from 'utils/outline';
+import {type Point, translatePoint} from 'utils/geometry/outline';
 
 const MIN_ARROW_WIND_MS = 2;
 const LONGEST_ARROW_WIND_MS = 60;

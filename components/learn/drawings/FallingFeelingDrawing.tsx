@@ -6,7 +6,7 @@ import {Cloud, CloudLayers} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {Path} from 'react-native-svg';
-import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 export function FallingFeelingDrawing(): ReactNode {
   const {line, stormCore} = useDrawingPalette();

@@ -6,7 +6,7 @@ import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
-import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 const HEART_PATH =
   'M0 10C-16 0 -11 -11 -4.5 -9.5Q-1.5 -8.8 0 -5.5Q1.5 -8.8 4.5 -9.5C11 -11 16 0 0 10Z';

@@ -8,7 +8,7 @@ import type {ReactNode} from 'react';
 import {Circle, G, Rect} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {Intensity} from 'types/generated/api';
-import {computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 const CELL_SIZE = 24;
 const COLUMN_XS = Array.from({length: 12}, (_, index) => 28 + index * CELL_SIZE);

@@ -8,7 +8,7 @@ import type {ReactNode} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {Intensity} from 'types/generated/api';
-import {sampleCurve} from 'utils/drawingCurves';
+import {sampleCurve} from 'utils/geometry/drawingCurves';
 
 interface CupProps {
   intensity: Intensity;

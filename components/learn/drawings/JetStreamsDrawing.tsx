@@ -5,7 +5,7 @@ import {useDrawingPalette} from 'components/learn/shapes/palette';
 import {Swirl} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
-import {sampleCurve} from 'utils/drawingCurves';
+import {sampleCurve} from 'utils/geometry/drawingCurves';
 
 const HALF_WIDTH = 33;
 const FAST_ARROWS = [

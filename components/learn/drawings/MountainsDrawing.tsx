@@ -5,7 +5,7 @@ import {useDrawingPalette} from 'components/learn/shapes/palette';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {Path} from 'react-native-svg';
-import {computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 const PEAK_X = 92;
 const STREAMLINES = [

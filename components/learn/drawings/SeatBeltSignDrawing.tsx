@@ -7,7 +7,7 @@ import {Cloud} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
-import {computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 export function SeatBeltSignDrawing(): ReactNode {
   const {panel, sun, warm, line, hull} = useDrawingPalette();

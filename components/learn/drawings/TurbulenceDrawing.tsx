@@ -5,7 +5,7 @@ import {useDrawingPalette} from 'components/learn/shapes/palette';
 import {CloudLayers, Swirl} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
-import {computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 const STREAMLINE_YS = [46, 76, 134, 164];
 

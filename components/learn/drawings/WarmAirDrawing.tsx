@@ -7,7 +7,7 @@ import {Cloud} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {Circle, Ellipse, G, Path} from 'react-native-svg';
-import {computeGaussian, sampleCurve} from 'utils/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
 
 const THERMAL_XS = [58, 114, 226, 284];
 

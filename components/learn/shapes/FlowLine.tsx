@@ -1,7 +1,7 @@
 import {formatTransform} from 'components/learn/shapes/placement';
 import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
-import {buildCurvePath, type CurvePoint, getEndAngleDeg} from 'utils/drawingCurves';
+import {buildCurvePath, type CurvePoint, getEndAngleDeg} from 'utils/geometry/drawingCurves';
 
 const ARROWHEAD_PATH = 'M-4.5 -4L0 0L-4.5 4';
 

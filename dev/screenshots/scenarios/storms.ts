@@ -1,7 +1,7 @@
 import {createListedLeg, SAMPLE_LEG} from 'dev/sampleLegs';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 import type {FlightDetail, Forecast, ListedLegInput} from 'types/generated/api';
-import {convertToPosition, createRouteFrame} from 'utils/routeFrame';
+import {convertToPosition, createRouteFrame} from 'utils/geometry/routeFrame';
 
 const NEXT_DATE = '2027-07-16';
 const ON_ROUTE_LEG = createListedLeg('MH 750', 'KUL', 'SGN', NEXT_DATE);

@@ -1,0 +1,12 @@
+import {createFlight} from 'test/factories/flights';
+import {shouldPollFlight} from 'utils/flights/flightPolling';
+
+test.each([
+  ['scheduled', '2027-07-15T15:39:00Z', false],
+  ['scheduled', '2027-07-15T15:40:00Z', true],
+  ['cancelled', '2027-07-15T19:00:00Z', false],
+  ['landed', '2027-07-16T02:04:00Z', true],
+  ['landed', '2027-07-16T02:05:00Z', false],
+])('polling of a %s flight at %s is %s', (status, time, expected) => {
+  expect(shouldPollFlight(createFlight({status}), Date.parse(time))).toBe(expected);
+});

@@ -1,0 +1,28 @@
+import {createForecast, createStorm} from 'test/factories/forecasts';
+import {describeNextStorm} from 'utils/inFlight/nextStormText';
+
+test.each([
+  [
+    168,
+    'Next storm in about 27 minutes, about 18 km to your right. This one is close; pilots route around storms.',
+  ],
+  [195, 'Next storm around now, about 18 km to your right.'],
+  [196, 'You should be leaving the last forecast storm behind.'],
+  [203, 'No more storms are forecast near your route.'],
+])('the text at minute %i has "%s"', (elapsedMinutes, expectedText) => {
+  const forecast = createForecast({storms: [createStorm()]});
+  expect(describeNextStorm(forecast, elapsedMinutes, 'metric')).toContain(expectedText);
+});
+
+test('the closest of the nearby storms is described', () => {
+  const storms = [createStorm({atMin: 192, minDistanceKm: 80}), createStorm()];
+  expect(describeNextStorm(createForecast({storms}), 190, 'imperial')).toContain('about 11 mi');
+});
+
+test.each([
+  [{storms: null}, 'isn’t available'],
+  [{isStormCoveragePartial: true}, 'covers only part'],
+  [{stormAdvisories: [{endMin: 100}]}, 'being tracked'],
+])('a forecast with %j does not read as no storms', (overrides, expectedPhrase) => {
+  expect(describeNextStorm(createForecast(overrides), 30, 'metric')).toContain(expectedPhrase);
+});
