@@ -13,6 +13,7 @@ EARTH_RADIUS_M = EARTH_RADIUS_KM * 1000
 # Nearer the poles the columns converge, and dividing by their true distance would amplify the
 # packing noise of the model files without bound.
 MAX_METRIC_LATITUDE_DEG = 85.0
+ALL_ROWS = slice(None)
 
 
 @dataclass(frozen=True, eq=False)
@@ -26,10 +27,13 @@ class WindGradient:
 
 
 class SphericalDerivatives:
-    """Centered differences per meter on a global grid, with x eastward and y northward."""
+    """Centered differences per meter, with x eastward and y northward.
 
-    def __init__(self, row_count: int) -> None:
-        lat_rad = np.radians(compute_row_latitudes(row_count))
+    The values cover `rows` of a global grid. The first and last of them are one-sided in y.
+    """
+
+    def __init__(self, row_count: int, rows: slice = ALL_ROWS) -> None:
+        lat_rad = np.radians(compute_row_latitudes(row_count)[rows])
         min_cos_lat = math.cos(math.radians(MAX_METRIC_LATITUDE_DEG))
         parallel_radius_m = EARTH_RADIUS_M * np.maximum(np.cos(lat_rad), min_cos_lat)
         span_rad = 2 * math.radians(compute_spacing_deg(row_count))

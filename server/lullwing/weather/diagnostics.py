@@ -19,6 +19,8 @@ REFERENCE_PRESSURE_PA = 100_000
 POISSON_EXPONENT = DRY_AIR_GAS_CONSTANT_J_PER_KG_K / DRY_AIR_HEAT_CAPACITY_J_PER_KG_K
 # Added to a divisor so that 0 / 0 is 0.
 DIVISOR_EPSILON = 1e-30
+# The temporary arrays of this many 0.25° rows fit in the processor's cache; a level's do not.
+BAND_ROW_COUNT = 48
 
 
 class Diagnostics(NamedTuple):
@@ -29,25 +31,42 @@ class Diagnostics(NamedTuple):
 
 def compute_diagnostics(upper_air: UpperAir) -> Iterator[Diagnostics]:
     """Yield the diagnostics of one level at a time, which bounds the memory in use."""
-    horizontal = SphericalDerivatives(row_count=upper_air.height_m.shape[1])
-    eastward_ms, northward_ms = upper_air.eastward_wind_ms, upper_air.northward_wind_ms
+    level_count, row_count, _ = upper_air.height_m.shape
     theta_k = compute_potential_temperature_k(upper_air.temperature_k)
-    for index in range(len(theta_k)):
-        vertical = VerticalDerivative(upper_air.height_m, index)
-        shear = compute_magnitude(
-            vertical.differentiate(eastward_ms), vertical.differentiate(northward_ms)
-        )
-        stability = vertical.differentiate(theta_k) / theta_k[index] * GRAVITY_M_PER_S2
-        wind_gradient = horizontal.compute_wind_gradient(eastward_ms[index], northward_ms[index])
-        yield Diagnostics(
-            compute_ellrod_index(shear, wind_gradient),
-            compute_inverse_richardson_number(shear, stability),
-            compute_frontogenesis(
-                horizontal.differentiate_eastward(theta_k[index]),
-                horizontal.differentiate_northward(theta_k[index]),
-                wind_gradient,
-            ),
-        )
+    for level_index in range(level_count):
+        level = Diagnostics(*(np.empty_like(theta_k[0]) for _ in Diagnostics._fields))
+        for start_row in range(0, row_count, BAND_ROW_COUNT):
+            end_row = start_row + BAND_ROW_COUNT
+            # A centered difference reads one more row on each side.
+            rows = slice(max(start_row - 1, 0), end_row + 1)
+            band = compute_band_diagnostics(upper_air, theta_k, level_index, rows)
+            for output, values in zip(level, band, strict=True):
+                output[start_row:end_row] = values[start_row - rows.start : end_row - rows.start]
+        yield level
+
+
+def compute_band_diagnostics(
+    upper_air: UpperAir, theta_k: Grid, level_index: int, rows: slice
+) -> Diagnostics:
+    horizontal = SphericalDerivatives(upper_air.height_m.shape[1], rows)
+    vertical = VerticalDerivative(upper_air.height_m[:, rows], level_index)
+    eastward_ms = upper_air.eastward_wind_ms[:, rows]
+    northward_ms = upper_air.northward_wind_ms[:, rows]
+    level_theta_k = theta_k[level_index, rows]
+    shear = compute_magnitude(
+        vertical.differentiate(eastward_ms), vertical.differentiate(northward_ms)
+    )
+    stability = vertical.differentiate(theta_k[:, rows]) / level_theta_k * GRAVITY_M_PER_S2
+    wind = horizontal.compute_wind_gradient(eastward_ms[level_index], northward_ms[level_index])
+    return Diagnostics(
+        compute_ellrod_index(shear, wind),
+        compute_inverse_richardson_number(shear, stability),
+        compute_frontogenesis(
+            horizontal.differentiate_eastward(level_theta_k),
+            horizontal.differentiate_northward(level_theta_k),
+            wind,
+        ),
+    )
 
 
 def compute_potential_temperature_k(temperature_k: Grid) -> Grid:

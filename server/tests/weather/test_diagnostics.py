@@ -2,19 +2,30 @@ import numpy as np
 import pytest
 
 from lullwing.weather.derivatives import (
+    ALL_ROWS,
     EARTH_RADIUS_M,
     SphericalDerivatives,
     VerticalDerivative,
     WindGradient,
 )
 from lullwing.weather.diagnostics import (
+    BAND_ROW_COUNT,
+    compute_band_diagnostics,
     compute_diagnostics,
     compute_ellrod_index,
     compute_frontogenesis,
     compute_inverse_richardson_number,
+    compute_potential_temperature_k,
 )
 from lullwing.weather.model_step import UpperAir
-from tests.support.synthetic_weather import LAT, LON, build_grid, build_jet_stream, build_upper_air
+from tests.support.synthetic_weather import (
+    LAT,
+    LEVEL_HEIGHTS_M,
+    LON,
+    build_grid,
+    build_jet_stream,
+    build_upper_air,
+)
 
 DERIVATIVES = SphericalDerivatives(len(LAT))
 
@@ -91,3 +102,13 @@ def test_diagnostics_rotate_with_the_weather():
 
     expected = np.roll(list(compute_diagnostics(upper_air)), 7, axis=-1)
     np.testing.assert_array_equal(list(compute_diagnostics(rotated_air)), expected)
+
+
+def test_bands_give_the_values_of_the_whole_grid():
+    noise = np.random.default_rng(0).normal(size=(4, 12, 2 * BAND_ROW_COUNT + 1, 8))
+    upper_air = UpperAir(noise[0], noise[1], noise[2] + 250, noise[3] + LEVEL_HEIGHTS_M)
+    theta_k = compute_potential_temperature_k(upper_air.temperature_k)
+
+    expected = [compute_band_diagnostics(upper_air, theta_k, i, ALL_ROWS) for i in range(12)]
+
+    np.testing.assert_array_equal(list(compute_diagnostics(upper_air)), expected)
