@@ -97,8 +97,10 @@ def build_flight_detail(
 
 
 def _build_pro_detail(leg: Leg, outlook: ArrivalOutlook | None) -> ProDetail:
+    # Only a status poll writes events, so a manual leg needs no query.
+    events = leg.events if leg.has_live_status else []
     return ProDetail(
-        events=[TimelineEvent.model_validate(event, from_attributes=True) for event in leg.events],
+        events=[TimelineEvent.model_validate(event, from_attributes=True) for event in events],
         inbound_leg=leg.inbound_leg,
         hourly_weather=outlook.hourly if outlook else [],
         airport_condition_notes=outlook.condition_notes if outlook else [],

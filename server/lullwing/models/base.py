@@ -5,7 +5,16 @@ from enum import StrEnum
 from typing import Any
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    Text,
+    TypeDecorator,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -34,8 +43,12 @@ class DataclassJson(TypeDecorator[Any]):
     def process_bind_param(self, value: object, dialect: Dialect) -> object:
         return None if value is None else self._json_model(value).model_dump(mode="json")
 
-    def process_result_value(self, value: object, dialect: Dialect) -> object:
-        return None if value is None else self._json_model.model_validate(value).root
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Select the JSON as text, which pydantic parses and validates in one pass."""
+        return type_coerce(column.cast(Text), self)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> object:
+        return None if value is None else self._json_model.model_validate_json(value).root
 
 
 def _get_enum_values(enum_type: type[StrEnum]) -> list[str]:

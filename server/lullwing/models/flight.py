@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from lullwing.domain.flight_progress import FlightProgress, resolve_progress
 from lullwing.models.base import Base
 from lullwing.models.leg import Leg
+from lullwing.models.user import User
 
 
 class Flight(Base):
@@ -24,6 +25,7 @@ class Flight(Base):
     deleted_at: Mapped[datetime | None]
 
     leg: Mapped[Leg] = relationship(lazy="joined", innerjoin=True)
+    user: Mapped[User] = relationship(viewonly=True, innerjoin=True)
 
     def get_progress(self, now: datetime) -> FlightProgress:
         leg = self.leg

@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from operator import attrgetter
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, func, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import bindparam, delete, exists, func, select
+from sqlalchemy.orm import contains_eager, joinedload
 
 from lullwing.domain.errors import ErrorCode, LullwingError
 from lullwing.domain.leg_records import FlightStatus
@@ -23,7 +24,11 @@ from lullwing.services.legs import edit_schedule
 # While its row exists, a repeated merge does not bring a deleted flight back.
 DELETED_FLIGHT_RETENTION_DAYS = 7
 
-SELECT_FLIGHTS = select(Flight).join(Flight.leg).where(Flight.deleted_at.is_(None))
+SELECT_FLIGHTS = (
+    select(Flight)
+    .join(Flight.leg)
+    .where(Flight.user_id == bindparam("user_id"), Flight.deleted_at.is_(None))
+)
 SELECT_FLIGHT_SUMMARIES = SELECT_FLIGHTS.options(contains_eager(Flight.leg)).order_by(
     Leg.sched_dep, Flight.id
 )
@@ -31,18 +36,23 @@ SELECT_FLIGHT_DETAILS = SELECT_FLIGHTS.options(
     contains_eager(Flight.leg).undefer_group(DETAIL_GROUP)
 )
 NOTIFICATION_STATES_TYPE = DataclassJson(dict[NotificationKind, NotificationState])
-SELECT_FLIGHT_DETAILS_WITH_STATES = SELECT_FLIGHT_DETAILS.add_columns(
+NOTIFICATION_STATES_COLUMN = (
     select(
         func.jsonb_object_agg(Notification.kind, Notification.state, type_=NOTIFICATION_STATES_TYPE)
     )
     .where(Notification.flight_id == Flight.id, IS_PLANNED_KIND)
     .label("notification_states")
 )
+SELECT_FLIGHT_DETAILS_WITH_STATES = (
+    SELECT_FLIGHT_DETAILS.add_columns(NOTIFICATION_STATES_COLUMN)
+    .where(Flight.id == bindparam("flight_id"))
+    .options(joinedload(Flight.user).load_only(User.id).joinedload(User.entitlements))
+)
 
 
 def load_flights(user_id: UUID) -> Sequence[Flight]:
     """Return the user's flights by scheduled departure, without the large columns of their legs."""
-    return db.session.scalars(SELECT_FLIGHT_SUMMARIES.where(Flight.user_id == user_id)).all()
+    return db.session.scalars(SELECT_FLIGHT_SUMMARIES, {"user_id": user_id}).all()
 
 
 def load_flight(user_id: UUID, flight_id: UUID) -> Flight:
@@ -52,10 +62,10 @@ def load_flight(user_id: UUID, flight_id: UUID) -> Flight:
 
 
 def load_flight_with_states(user_id: UUID, flight_id: UUID) -> tuple[Flight, NotificationStates]:
-    """Return the flight and the stored states of its notifications, from one query."""
-    row = db.session.execute(
-        SELECT_FLIGHT_DETAILS_WITH_STATES.where(Flight.id == flight_id, Flight.user_id == user_id)
-    ).first()
+    """Return the flight and its notification states. The query also loads the entitlements."""
+    parameters = {"user_id": user_id, "flight_id": flight_id}
+    result = db.session.execute(SELECT_FLIGHT_DETAILS_WITH_STATES, parameters)
+    row = result.unique(attrgetter("Flight")).one_or_none()
     if row is None:
         raise LullwingError(ErrorCode.NOT_FOUND, f"flight {flight_id} does not exist")
     return row.Flight, row.notification_states or {}
@@ -83,9 +93,7 @@ def add_flight(user_id: UUID, leg: Leg, now: datetime) -> tuple[Flight, bool]:
     """Track the unsaved `leg`. Return the user's flight for it, and whether that flight is new."""
     lock_user_flights(user_id)
     flights_on_date = db.session.scalars(
-        SELECT_FLIGHT_DETAILS.where(
-            Flight.user_id == user_id, Leg.departure_date == leg.departure_date
-        )
+        SELECT_FLIGHT_DETAILS.where(Leg.departure_date == leg.departure_date), {"user_id": user_id}
     ).all()
     for flight in flights_on_date:
         if flight.leg.identity == leg.identity:
