@@ -31,7 +31,7 @@ from lullwing.services.flights import (
     lock_flight,
     soft_delete_flight,
 )
-from lullwing.services.leg_store import load_legs
+from lullwing.services.leg_store import load_legs, lock_leg
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.merge import confirm_active_legs, merge_guest_flights
 from lullwing.services.notifications import schedule_edited_flight, schedule_new_flights
@@ -74,11 +74,13 @@ def merge_flights(body: MergeRequest) -> MergeResult:
     details_by_id = {detail.flight.id: detail for detail in body.details}
     guest_flights = [restore_flight(detail, now) for detail in details_by_id.values()]
     confirmed_legs = confirm_active_legs(guest_flights, now)
-    flight_ids = merge_guest_flights(get_current_user().id, guest_flights, confirmed_legs, now)
-    schedule_new_flights(flight_ids.values(), now)
+    merged = merge_guest_flights(get_current_user().id, guest_flights, confirmed_legs, now)
+    flight_ids = list(merged.ids_by_guest_id.values())
+    schedule_new_flights(flight_ids, now)
     db.session.commit()
-    announce_flight_changes(flight_ids.values())
-    return MergeResult(flight_ids=flight_ids)
+    # A device reloads its list on every event, so one event announces all the new flights.
+    announce_flight_changes(merged.updated_ids or flight_ids[:1])
+    return MergeResult(flight_ids=merged.ids_by_guest_id)
 
 
 @blueprint.get("/flights/<uuid:flight_id>")
@@ -118,5 +120,8 @@ def delete_flight(flight_id: UUID) -> None:
 def _rebuild_weather(leg_id: UUID, now: datetime) -> None:
     for leg in load_legs([leg_id]):
         db.session.commit()
-        store_weather(leg_id, compute_weather(leg, now), now)
+        weather = compute_weather(leg, now)
+        # Waits for any other holder, whose lock would make `store_weather` skip the leg.
+        lock_leg(leg_id)
+        store_weather({leg_id: weather}, now)
         db.session.commit()

@@ -35,11 +35,11 @@ def announce_flight_changes(flight_ids: Collection[UUID]) -> None:
 
 
 def announce_status_change(leg_id: UUID) -> None:
-    _announce_flights(_build_leg_condition(leg_id), include_pages=True)
+    _announce_flights(_build_leg_condition([leg_id]), include_pages=True)
 
 
-def announce_weather_change(leg_id: UUID) -> None:
-    _announce_flights(_build_leg_condition(leg_id), include_pages=False)
+def announce_weather_changes(leg_ids: Collection[UUID]) -> None:
+    _announce_flights(_build_leg_condition(leg_ids), include_pages=False)
 
 
 def announce_revoked_links(share_tokens: Iterable[str | None]) -> None:
@@ -48,8 +48,8 @@ def announce_revoked_links(share_tokens: Iterable[str | None]) -> None:
             get_socket_gateway().emit_to_pages(share_token, FLIGHT_CHANGED_EVENT)
 
 
-def _build_leg_condition(leg_id: UUID) -> ColumnElement[bool]:
-    return (Flight.leg_id == leg_id) & Flight.deleted_at.is_(None)
+def _build_leg_condition(leg_ids: Collection[UUID]) -> ColumnElement[bool]:
+    return Flight.leg_id.in_(leg_ids) & Flight.deleted_at.is_(None)
 
 
 def _announce_flights(condition: ColumnElement[bool], *, include_pages: bool) -> None:

@@ -1,6 +1,6 @@
 """Reads, locks and saves legs."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -23,6 +23,12 @@ def load_legs(leg_ids: Sequence[UUID]) -> Sequence[Leg]:
 def lock_leg(leg_id: UUID) -> Leg | None:
     """Lock and reload a leg. Return None when it has been deleted."""
     return db.session.scalar(LOCK_WHOLE_LEGS.where(Leg.id == leg_id))
+
+
+def lock_available_legs(leg_ids: Collection[UUID]) -> Sequence[Leg]:
+    """Lock and reload legs, except those already locked: waiting for several could deadlock."""
+    statement = LOCK_WHOLE_LEGS.with_for_update(key_share=True, skip_locked=True)
+    return db.session.scalars(statement.where(Leg.id.in_(leg_ids))).all()
 
 
 def save_private_leg(leg: Leg, owner_id: UUID) -> Leg:

@@ -5,6 +5,7 @@ shared leg instead when the flight source confirms it.
 """
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -23,6 +24,13 @@ from lullwing.services.legs import build_listed_leg
 
 # Bounds the source calls of one request. Later flights are polled as private legs.
 MAX_CONFIRMED_LEG_COUNT = 10
+
+
+@dataclass(frozen=True)
+class MergedFlights:
+    ids_by_guest_id: dict[UUID, UUID]
+    updated_ids: list[UUID]
+    """The flights that the account already had, and that the merge changed."""
 
 
 def confirm_active_legs(guest_flights: Sequence[Flight], now: datetime) -> list[Leg]:
@@ -45,12 +53,12 @@ def confirm_active_legs(guest_flights: Sequence[Flight], now: datetime) -> list[
 
 def merge_guest_flights(
     user_id: UUID, guest_flights: Sequence[Flight], confirmed_legs: Sequence[Leg], now: datetime
-) -> dict[UUID, UUID]:
-    """Save the flights that the account lacks, and return the account's id for each guest id."""
+) -> MergedFlights:
+    """Save the flights that the account lacks, and update those that it has."""
     lock_user_flights(user_id)
-    matches = _match_account_flights(user_id, guest_flights)
+    old_matches = _match_account_flights(user_id, guest_flights)
     new_flights = {
-        flight.leg.identity: flight for flight in guest_flights if flight.id not in matches
+        flight.leg.identity: flight for flight in guest_flights if flight.id not in old_matches
     }
     # A fixed order of locks prevents a deadlock between two merges.
     for leg in sorted(confirmed_legs, key=lambda leg: leg.identity):
@@ -66,7 +74,10 @@ def merge_guest_flights(
         match = matches[flight.id]
         match.marked_landed_at = match.marked_landed_at or flight.marked_landed_at
         match.notify_enabled = match.notify_enabled or flight.notify_enabled
-    return {guest_id: match.id for guest_id, match in matches.items()}
+    return MergedFlights(
+        ids_by_guest_id={guest_id: match.id for guest_id, match in matches.items()},
+        updated_ids=[match.id for match in old_matches.values() if db.session.is_modified(match)],
+    )
 
 
 def _match_account_flights(user_id: UUID, guest_flights: Sequence[Flight]) -> dict[UUID, Flight]:

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import InstrumentedAttribute
 
 from lullwing.context import get_current_time
 from lullwing.domain.path import TimedPath
@@ -17,6 +17,8 @@ from lullwing.models.observation import FeedState, StoredAdvisoryArea, StoredPil
 from lullwing.weather.aircraft_reports import AIRCRAFT_REPORT_FEED
 from lullwing.weather.observation_files import is_feed_current
 from lullwing.weather.sigmets import SIGMET_FEED
+
+SELECT_FEED_STATE = select(FeedState).where(FeedState.file_name == bindparam("file_name"))
 
 
 class FeedCache[Item]:
@@ -32,20 +34,20 @@ class FeedCache[Item]:
         """Return the stored items, or None when the feed is unknown."""
         # Callers run in worker threads, which must not share the request's `db.session`.
         try:
-            with Session(db.engine) as session:
-                return self._load_items(session)
+            with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+                return self._load_items(connection)
         except SQLAlchemyError as error:
             raise SourceUnavailableError(
                 f"reading the stored {self._file_name} feed failed with {type(error).__name__}"
             ) from error
 
-    def _load_items(self, session: Session) -> Sequence[Item] | None:
-        state = session.get(FeedState, self._file_name)
+    def _load_items(self, connection: Connection) -> Sequence[Item] | None:
+        state = connection.execute(SELECT_FEED_STATE, {"file_name": self._file_name}).first()
         if state is None or not is_feed_current(state.newest_record_at, get_current_time()):
             return None
         revision, items = self._snapshot
         if revision != state.revision:
-            items = tuple(session.scalars(select(self._item_column)))
+            items = tuple(connection.scalars(select(self._item_column)))
             self._snapshot = (state.revision, items)
         return items
 

@@ -1,7 +1,7 @@
 """Claims the stored legs whose weather is due, and stores the results."""
 
 import logging
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from lullwing.interfaces import SourceUnavailableError
 from lullwing.models.base import db
 from lullwing.models.flight import IS_LEG_TRACKED
 from lullwing.models.leg import Leg
-from lullwing.services.leg_store import lock_leg
+from lullwing.services.leg_store import lock_available_legs
 from lullwing.services.leg_weather import LegWeather, apply_weather
 from lullwing.services.source_calls import call_with_timeout
 
@@ -54,8 +54,20 @@ def claim_due_rebuilds(latest_run_at: datetime | None, now: datetime) -> Sequenc
     return db.session.scalars(statement).all()
 
 
-def store_weather(leg_id: UUID, weather: LegWeather, now: datetime) -> None:
-    leg = lock_leg(leg_id)
-    if leg is not None:
-        apply_weather(leg, weather, now)
+def store_weather(weather_by_leg_id: Mapping[UUID, LegWeather], now: datetime) -> list[UUID]:
+    """Return the ids of the legs whose visible weather changed.
+
+    A leg that another transaction has locked is left unchanged, so it stays due.
+    """
+    changed_leg_ids = []
+    for leg in lock_available_legs(weather_by_leg_id.keys()):
+        old_values = _get_visible_weather(leg)
+        apply_weather(leg, weather_by_leg_id[leg.id], now)
         leg.rebuild_claimed_until = None
+        if _get_visible_weather(leg) != old_values:
+            changed_leg_ids.append(leg.id)
+    return changed_leg_ids
+
+
+def _get_visible_weather(leg: Leg) -> tuple[object, ...]:
+    return leg.forecast, leg.arrival_outlook, leg.has_rebuild_failed

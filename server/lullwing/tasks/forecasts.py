@@ -8,8 +8,7 @@ from celery import shared_task
 
 from lullwing.context import get_current_time
 from lullwing.models.base import db
-from lullwing.models.leg import Leg
-from lullwing.services.announcements import announce_weather_change
+from lullwing.services.announcements import announce_weather_changes
 from lullwing.services.leg_store import load_legs
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.stored_forecasts import (
@@ -38,21 +37,13 @@ def rebuild_forecasts(leg_ids: list[UUID]) -> None:
     legs = load_legs(leg_ids)
     # No transaction stays open during the source calls.
     db.session.commit()
+    weather_by_leg_id = {}
     for leg in legs:
-        now = get_current_time()
         try:
-            weather = compute_weather(leg, now)
+            weather_by_leg_id[leg.id] = compute_weather(leg, get_current_time())
         except Exception:
             # The rest of the batch goes on. This leg is due again when its claim expires.
             logger.exception("Weather update of leg %s raised", leg.id)
-            continue
-        old_values = _get_visible_weather(leg)
-        store_weather(leg.id, weather, now)
-        db.session.commit()
-        if _get_visible_weather(leg) != old_values:
-            announce_weather_change(leg.id)
-            db.session.commit()
-
-
-def _get_visible_weather(leg: Leg) -> tuple[object, ...]:
-    return leg.forecast, leg.arrival_outlook, leg.has_rebuild_failed
+    changed_leg_ids = store_weather(weather_by_leg_id, get_current_time())
+    db.session.commit()
+    announce_weather_changes(changed_leg_ids)

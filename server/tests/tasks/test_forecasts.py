@@ -2,9 +2,11 @@ from contextvars import Context
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from dev.fakes.weather_source import PUBLISHED_RUN_COUNT_KEY
 from lullwing.models.base import db
+from lullwing.models.leg import Leg
 from lullwing.services.stored_forecasts import REBUILD_CLAIM_SECONDS, claim_due_rebuilds
 from lullwing.tasks.forecasts import rebuild_forecasts
 from tests.support.flights import (
@@ -210,6 +212,20 @@ def test_repeated_task_builds_once(app, weather, url):
     rebuild_forecasts.delay(leg_ids)
 
     assert count_builds(weather) == 1
+
+
+def test_locked_leg_is_rebuilt_once_its_claim_expires(app, clock, weather, url, update_detail):
+    clock.advance_time(minutes=5)
+    leg_ids = claim_rebuilds(app, clock.now)
+    weather.publish_model_run()
+    with app.app_context(), db.engine.connect() as connection:
+        connection.execute(select(Leg.id).with_for_update())
+        rebuild_forecasts.delay(leg_ids)
+
+    skipped_forecast = update_detail(url)["forecast"]
+    rebuilt_forecast = update_detail(url, seconds=REBUILD_CLAIM_SECONDS)["forecast"]
+
+    assert skipped_forecast["modelRunAt"] < rebuilt_forecast["modelRunAt"]
 
 
 def test_rebuild_does_not_overwrite_a_concurrent_edit(user_client, weather, update_detail):
