@@ -1,4 +1,5 @@
 import {ConnectionError, ServerError} from 'network/errors';
+import {runWithTimeout} from 'network/timeout';
 import createClient, {type Client} from 'openapi-fetch';
 import type {AppServices} from 'services/appServices';
 import {useSessionStore} from 'stores/sessionStore';
@@ -9,7 +10,10 @@ const REQUEST_TIMEOUT_MS = 25_000;
 
 export type ApiClient = Client<paths>;
 
-/** Expo's `fetch` resolves at the headers. This resolves when the whole body has arrived. */
+/**
+ * Reads the body too, so that the timeout covers it. Expo's `fetch` resolves at the headers, and on
+ * Android the read of an interrupted body never settles, even after an abort.
+ */
 async function fetchWholeResponse(
   services: AppServices,
   request: Request,
@@ -22,20 +26,12 @@ async function fetchWholeResponse(
 }
 
 async function fetchWithTimeout(services: AppServices, request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await new Promise((resolve, reject) => {
-      // On Android, the read of an interrupted body never settles, even after an abort.
-      controller.signal.addEventListener('abort', () =>
-        reject(new Error(`the request exceeded ${REQUEST_TIMEOUT_MS} ms`)),
-      );
-      fetchWholeResponse(services, request, controller.signal).then(resolve, reject);
-    });
+    return await runWithTimeout(REQUEST_TIMEOUT_MS, signal =>
+      fetchWholeResponse(services, request, signal),
+    );
   } catch (error) {
     throw new ConnectionError(`${request.method} ${request.url} got no response`, {cause: error});
-  } finally {
-    clearTimeout(timeoutId);
   }
 }
 
@@ -43,7 +39,7 @@ async function readServerError(request: Request, response: Response): Promise<Se
   if (response.headers.get('Content-Type') === 'application/json') {
     return new ServerError((await response.json()) as ErrorResponse);
   }
-  const message = `a proxy answered ${request.url} with status ${response.status}`;
+  const message = `${request.url} returned status ${response.status} without a JSON body`;
   return new ServerError({code: 'serviceUnavailable', message, field: null});
 }
 

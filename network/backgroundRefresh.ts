@@ -1,10 +1,10 @@
 import type {QueryClient} from '@tanstack/react-query';
-import {ConnectionError} from 'network/errors';
 import {defineFlightListQuery} from 'network/flightQueries';
 import {defineSentMessagesQuery} from 'network/notificationQueries';
 import {syncNotifications} from 'network/notificationSync';
 import {getOwnerKey} from 'network/queryKeys';
 import type {Runtime} from 'network/runtime';
+import {runWithTimeout} from 'network/timeout';
 import {useSessionStore} from 'stores/sessionStore';
 
 // The query client pauses a retry until the app is in the foreground, so a download can stall.
@@ -38,22 +38,10 @@ async function downloadUpdates(runtime: Runtime): Promise<void> {
   }
 }
 
-function downloadWithTimeout(runtime: Runtime): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new ConnectionError(`the downloads exceeded ${DOWNLOAD_TIMEOUT_MS} ms`)),
-      DOWNLOAD_TIMEOUT_MS,
-    );
-    downloadUpdates(runtime)
-      .finally(() => clearTimeout(timeoutId))
-      .then(resolve, reject);
-  });
-}
-
 /** Refreshes the listed flights, then syncs notifications with whatever was downloaded. */
 export async function runBackgroundRefresh(runtime: Runtime): Promise<void> {
   try {
-    await downloadWithTimeout(runtime);
+    await runWithTimeout(DOWNLOAD_TIMEOUT_MS, () => downloadUpdates(runtime));
   } finally {
     await syncNotifications(runtime, {shouldRenew: true});
   }

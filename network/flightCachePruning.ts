@@ -1,5 +1,5 @@
-import {partialMatchKey, type Query, type QueryClient} from '@tanstack/react-query';
-import {getFlightKey, getOwnerKey, type OwnerId} from 'network/queryKeys';
+import type {QueryClient} from '@tanstack/react-query';
+import {getFlightKey, getFlightKeyPrefix, type OwnerId} from 'network/queryKeys';
 import {getRouteMapKey} from 'network/routeMapQuery';
 import type {Runtime} from 'network/runtime';
 import type {FlightSummary} from 'types/generated/api';
@@ -7,15 +7,14 @@ import {isFlightListed} from 'utils/flights/flightSummary';
 
 /** The ids of the flights about which the cache holds any query. */
 export function listCachedFlightIds(queryClient: QueryClient, ownerId: OwnerId): string[] {
-  const findFlightId = ({queryKey}: Query): string[] =>
-    queryKey.map(String).filter(part => partialMatchKey(queryKey, getFlightKey(ownerId, part)));
-  const queries = queryClient.getQueryCache().findAll({queryKey: getOwnerKey(ownerId)});
-  return [...new Set(queries.flatMap(findFlightId))];
+  const prefix = getFlightKeyPrefix(ownerId);
+  const queries = queryClient.getQueryCache().findAll({queryKey: prefix});
+  return [...new Set(queries.map(({queryKey}) => String(queryKey[prefix.length])))];
 }
 
 /**
  * Of `flightIds`, removes every query of those that are not in `flights`, and the map of those
- * that have left the Flights list, unless it is on the screen.
+ * that have left the Flights list. A query that a screen observes is kept.
  */
 export function pruneFlightQueries(
   {queryClient, services}: Runtime,
@@ -28,7 +27,7 @@ export function pruneFlightQueries(
     const flight = flightById.get(flightId);
     const mapKey = getRouteMapKey(ownerId, flightId);
     if (!flight) {
-      queryClient.removeQueries({queryKey: getFlightKey(ownerId, flightId)});
+      queryClient.removeQueries({queryKey: getFlightKey(ownerId, flightId), type: 'inactive'});
     } else if (
       !isFlightListed(flight, services.clock.getTime()) &&
       queryClient.getQueryState(mapKey)

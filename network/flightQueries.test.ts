@@ -1,3 +1,4 @@
+import {QueryObserver} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import {SAMPLE_TIME} from 'dev/sampleLegs';
 import {defineFlightListQuery} from 'network/flightQueries';
@@ -104,6 +105,18 @@ test('a flight deleted on another phone loses every query', async () => {
   await refreshList();
 
   expect(listCachedNames()).toEqual([]);
+});
+
+test('a flight deleted on another phone keeps a query that has an observer', async () => {
+  const {server, queryClient, refreshList, listCachedNames} = await createContext();
+  const queryKey = getFlightDetailKey('account-1', 'flight-1');
+  const unsubscribe = new QueryObserver(queryClient, {queryKey}).subscribe(jest.fn());
+  server.detail = null;
+
+  await refreshList();
+  unsubscribe();
+
+  expect(listCachedNames()).toEqual(['detail']);
 });
 
 test('a flight added during the list request stays cached', async () => {

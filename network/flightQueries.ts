@@ -68,7 +68,7 @@ function filterListedFlights({services}: Runtime, flights: FlightSummary[]): Fli
 }
 
 async function loadAccountFlights(runtime: Runtime, accountId: string): Promise<FlightSummary[]> {
-  // Read first, because the answer can lack a flight that is added during the request.
+  // Read first, because the response can lack a flight that is added during the request.
   const cachedFlightIds = listCachedFlightIds(runtime.queryClient, accountId);
   const flights = await runtime.accountFlights.listFlights();
   pruneFlightQueries(runtime, accountId, cachedFlightIds, flights);

@@ -14,16 +14,21 @@ export function getFlightListKey(ownerId: OwnerId): string[] {
   return [...getOwnerKey(ownerId), 'flightList'];
 }
 
+/** The part of a flight's keys that precedes its id. */
+export function getFlightKeyPrefix(ownerId: OwnerId): string[] {
+  return [...getOwnerKey(ownerId), 'flight'];
+}
+
 /** The prefix of every query about one flight. */
 export function getFlightKey(ownerId: OwnerId, flightId: string): string[] {
-  return [...getOwnerKey(ownerId), 'flight', flightId];
+  return [...getFlightKeyPrefix(ownerId), flightId];
 }
 
 export function getFlightDetailKey(ownerId: OwnerId, flightId: string): string[] {
   return [...getFlightKey(ownerId, flightId), 'detail'];
 }
 
-/** Searches are not worth storing, and a guest's flights have their own storage. */
+/** Search results are transient, and a guest's flights have their own storage. */
 export function isPersistedKey(queryKey: QueryKey): boolean {
   return queryKey[0] === 'account' || queryKey[0] === 'capabilities';
 }
