@@ -49,7 +49,7 @@ function listPlugins(isRelease) {
         mode: isRelease ? 'production' : 'development',
       },
     ],
-    ['expo-secure-store', {faceIDPermission: false}],
+    ['expo-secure-store', {faceIDPermission: false, configureAndroidBackup: false}],
     ['expo-splash-screen', SPLASH_OPTIONS],
     [
       'react-native-maps',
@@ -58,6 +58,7 @@ function listPlugins(isRelease) {
         iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
       },
     ],
+    './plugins/withAsyncStorageBackup',
     ['./plugins/withAsyncStorageSize', {sizeMb: ASYNC_STORAGE_SIZE_MB}],
   ];
 }

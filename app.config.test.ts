@@ -120,6 +120,20 @@ describe('the native projects of a release', () => {
     ]);
   });
 
+  test.each(['android:fullBackupContent', 'android:dataExtractionRules'])(
+    'back up AsyncStorage through %s',
+    attribute => {
+      const resource = android.manifest.manifest.application[0].$[attribute];
+      const rules = readFileSync(`${resource.replace('@xml', 'plugins/backupRules')}.xml`, 'utf8');
+
+      expect(rules).toContain('<include domain="database" path="RKStorage" />');
+    },
+  );
+
+  test('back up AsyncStorage on iOS', () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
   test('allow the background task on iOS', () => {
     expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
   });

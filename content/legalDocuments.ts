@@ -35,7 +35,7 @@ const TERMS: LegalDocument = {
       heading: 'Your account',
       paragraphs: [
         'Anyone who can read your email can sign in as you, so use an address that is yours alone. You can delete your account in Settings at any time.',
-        'As a guest, your flights are kept only on your phone. Removing the app removes them.',
+        'As a guest, your flights are kept only on your phone and in its backup. Removing the app removes them from the phone.',
       ],
     },
     {
@@ -76,6 +76,7 @@ const PRIVACY: LegalDocument = {
       heading: 'Only on your phone',
       paragraphs: [
         'Your breathing history and any takeoff time you set are never sent to our server. A copy of your flights is kept on the phone too, so they open in airplane mode.',
+        'Your phone’s own backup can include all of this, so that it moves to a new phone with you.',
       ],
     },
     {
