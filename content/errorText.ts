@@ -6,8 +6,10 @@ const minAltitude = formatInteger(RULES.minCruiseFl * FEET_PER_FLIGHT_LEVEL);
 const maxAltitude = formatInteger(RULES.maxCruiseFl * FEET_PER_FLIGHT_LEVEL);
 
 export const OFFLINE_TEXT = "You're offline. Try again when you have a connection.";
+export const STORAGE_FAILURE_TEXT =
+  'Your phone couldn’t save this. Free up some space and try again.';
 
-/** The traveler's wording for each error code of the API. */
+/** The user-facing text for each error code of the API. */
 export const ERROR_TEXT: Record<ErrorCode, string> = {
   invalidRequest: 'Something there didn’t look right. Check it and try again.',
   invalidEmail: 'Enter an email address, like name@example.com.',

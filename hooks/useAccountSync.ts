@@ -14,7 +14,7 @@ import type {Account} from 'types/generated/api';
 const ACCOUNT_QUERY_NAME = 'profile';
 
 async function refreshAccount(runtime: Runtime, accountId: string): Promise<Account> {
-  // A receipt that gets no answer stays queued for the next refresh.
+  // A receipt that gets no response stays queued for the next refresh.
   await submitQueuedReceipts(runtime, accountId).catch(noop);
   return syncAccount(runtime.api, accountId);
 }
@@ -31,7 +31,7 @@ function subscribeToProChanges(queryClient: QueryClient): () => void {
   });
 }
 
-/** Keeps the stored account, its settings and its purchases in step with the server. */
+/** Synchronizes the stored account, its settings and its purchases with the server. */
 export function useAccountSync(): void {
   const runtime = useRuntime();
   const ownerId = useOwnerId();
@@ -45,7 +45,7 @@ export function useAccountSync(): void {
     notifyOnChangeProps: [],
   });
 
-  useEffect(() => void deleteOrphanedToken(runtime), [runtime]);
+  useEffect(() => void deleteOrphanedToken(runtime).catch(noop), [runtime]);
   useEffect(() => subscribeToProChanges(runtime.queryClient), [runtime]);
   useEffect(() => {
     if (ownerId === null) {

@@ -1,10 +1,15 @@
-import {useQueries, type UseQueryResult} from '@tanstack/react-query';
+import {type Query, useQueries, type UseQueryResult} from '@tanstack/react-query';
 import {useRuntime} from 'hooks/useRuntime';
-import {defineGuestMergeQuery, type MergedFlightIds} from 'network/guestMerge';
+import {type MergedFlightIds, RejectedFlightError} from 'network/guestFlightUpload';
+import {defineGuestMergeQuery} from 'network/guestMerge';
 import {useSessionStore} from 'stores/sessionStore';
 import {MINUTE_MS} from 'utils/time';
 
 const RETRY_INTERVAL_MS = MINUTE_MS;
+
+function getRetryInterval({state}: Pick<Query<MergedFlightIds>, 'state'>): number | false {
+  return state.error instanceof RejectedFlightError ? false : RETRY_INTERVAL_MS;
+}
 
 /** Runs the merge of guest flights while an account is pending. Undefined when none is. */
 export function useGuestMerge(): UseQueryResult<MergedFlightIds> | undefined {
@@ -16,7 +21,7 @@ export function useGuestMerge(): UseQueryResult<MergedFlightIds> | undefined {
       : [
           {
             ...defineGuestMergeQuery(runtime, accountId),
-            refetchInterval: RETRY_INTERVAL_MS,
+            refetchInterval: getRetryInterval,
             retryOnMount: false,
           },
         ];

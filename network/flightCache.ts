@@ -1,7 +1,7 @@
 // Writes to the cached flight list and details, which must always agree with each other.
 import type {QueryClient} from '@tanstack/react-query';
 import {getFlightDetailKey, getFlightKey, getFlightListKey, type OwnerId} from 'network/queryKeys';
-import {readGuestDetails, readGuestSummaries} from 'stores/guestFlightStorage';
+import {readGuestSummaries, readIntactGuestDetails} from 'stores/guestFlightStorage';
 import type {FlightDetail, FlightSummary} from 'types/generated/api';
 import {isFlightListed} from 'utils/flights/flightSummary';
 
@@ -41,7 +41,7 @@ export function replaceCachedSummary(
   }
 }
 
-/** Restarts a running request, whose answer predates a change and would undo it. */
+/** Restarts a running request, whose response predates a change and would undo it. */
 function restartRunningQuery(queryClient: QueryClient, queryKey: string[]): void {
   if (queryClient.isFetching({queryKey}) > 0) {
     void queryClient
@@ -82,7 +82,7 @@ export function removeCachedFlight(
 export async function restoreGuestFlights(queryClient: QueryClient, nowMs: number): Promise<void> {
   const flights = await readGuestSummaries();
   const listedFlights = flights.filter(flight => isFlightListed(flight, nowMs));
-  const records = await readGuestDetails(listedFlights.map(flight => flight.id));
+  const records = await readIntactGuestDetails(listedFlights.map(flight => flight.id));
   for (const {value, savedAtMs} of records) {
     const detail: CachedFlightDetail = {...value, refreshedAtMs: savedAtMs};
     queryClient.setQueryData(getFlightDetailKey(null, value.flight.id), detail, {updatedAt: 0});

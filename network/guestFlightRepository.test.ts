@@ -1,7 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {STORAGE_FAILURE_TEXT} from 'content/errorText';
 import {SAMPLE_LEG, SAMPLE_TIME} from 'dev/sampleLegs';
 import {createApiClient} from 'network/apiClient';
+import {getErrorText} from 'network/errors';
 import {createGuestFlightRepository} from 'network/guestFlightRepository';
 import {writeGuestFlight} from 'stores/guestFlightStorage';
+import {STORAGE_PREFIXES} from 'stores/storageKeys';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {createStubApi} from 'test/support/stubApi';
 
@@ -45,4 +49,22 @@ test('a past flight loads without the server', async () => {
   const repository = await createRepositoryWithFlight({}, flight);
 
   expect((await repository.loadFlight(flight.id)).flight).toEqual(flight);
+});
+
+test('a flight whose detail record is corrupt is refreshed from its summary', async () => {
+  const repository = await createRepositoryWithFlight({
+    'POST /guest/flights/refresh': ({body}) => createFlightDetail({flight: body.detail.flight}),
+  });
+  await AsyncStorage.setItem(`${STORAGE_PREFIXES.guestDetail}flight-1`, '{"version":');
+
+  expect(await repository.loadFlight('flight-1')).toEqual(createFlightDetail());
+});
+
+test('a failed write is reported as a storage failure', async () => {
+  const repository = await createRepositoryWithFlight({});
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('the disk is full'));
+
+  const update = repository.updateFlight('flight-1', {notifyEnabled: true});
+
+  expect(await update.catch(getErrorText)).toBe(STORAGE_FAILURE_TEXT);
 });

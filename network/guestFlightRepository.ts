@@ -3,8 +3,8 @@ import {ServerError} from 'network/errors';
 import type {FlightRepository} from 'network/flightRepository';
 import type {Clock} from 'services/clock';
 import {
-  deleteGuestFlights,
-  readGuestDetails,
+  deleteGuestFlight,
+  readGuestFlight,
   readGuestSummaries,
   writeGuestFlight,
 } from 'stores/guestFlightStorage';
@@ -13,8 +13,8 @@ import type {FlightChanges, FlightDetail} from 'types/generated/api';
 import {isFlightListed, isSameLeg} from 'utils/flights/flightSummary';
 import {createKeyedQueue} from 'utils/keyedQueue';
 
-async function readStoredFlight(flightId: string): Promise<StoredRecord<FlightDetail>> {
-  const [record] = await readGuestDetails([flightId]);
+async function requireGuestFlight(flightId: string): Promise<StoredRecord<FlightDetail>> {
+  const record = await readGuestFlight(flightId);
   if (!record) {
     const message = `no guest flight has the id ${flightId}`;
     throw new ServerError({code: 'notFound', message, field: null});
@@ -39,12 +39,12 @@ export function createGuestFlightRepository(api: ApiClient, clock: Clock): Fligh
   }
 
   async function loadFlight(flightId: string): Promise<FlightDetail> {
-    const {value: detail} = await readStoredFlight(flightId);
+    const {value: detail} = await requireGuestFlight(flightId);
     return isFlightListed(detail.flight, clock.getTime()) ? refreshFlight(detail) : detail;
   }
 
   async function updateFlight(flightId: string, changes: FlightChanges): Promise<FlightDetail> {
-    const {value: detail, savedAtMs} = await readStoredFlight(flightId);
+    const {value: detail, savedAtMs} = await requireGuestFlight(flightId);
     if (changes.schedule || changes.isLanded) {
       return refreshFlight(detail, changes);
     }
@@ -60,13 +60,13 @@ export function createGuestFlightRepository(api: ApiClient, clock: Clock): Fligh
     loadFlight: flightId => runInOrder(flightId, () => loadFlight(flightId)),
     updateFlight: (flightId, changes) =>
       runInOrder(flightId, () => updateFlight(flightId, changes)),
-    deleteFlight: flightId => runInOrder(flightId, () => deleteGuestFlights([flightId])),
+    deleteFlight: flightId => runInOrder(flightId, () => deleteGuestFlight(flightId)),
     async addFlight(request) {
       const detail = await readBody(api.POST('/guest/flights', {body: request}));
       const flights = await readGuestSummaries();
       const existingFlight = flights.find(flight => isSameLeg(flight, detail.flight));
       if (existingFlight) {
-        return {detail: (await readStoredFlight(existingFlight.id)).value, isNew: false};
+        return {detail: (await requireGuestFlight(existingFlight.id)).value, isNew: false};
       }
       await writeGuestFlight(detail, clock.getTime());
       return {detail, isNew: true};

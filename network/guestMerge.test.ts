@@ -3,11 +3,13 @@ import {getFlightListKey, getOwnerKey} from 'network/queryKeys';
 import {loadRuntime} from 'network/runtime';
 import {systemClock} from 'services/clock';
 import {readGuestSummaries, writeGuestFlight} from 'stores/guestFlightStorage';
+import {setFlightRefused, useNotificationStore} from 'stores/notificationStore';
 import {useSessionStore} from 'stores/sessionStore';
+import {saveLocalTakeoff, useTakeoffStore} from 'stores/takeoffStore';
 import {createAccount} from 'test/factories/accounts';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {createForecast} from 'test/factories/forecasts';
-import {createStubApi} from 'test/support/stubApi';
+import {createErrorResponse, createStubApi} from 'test/support/stubApi';
 
 const ACCOUNT = createAccount();
 
@@ -75,4 +77,48 @@ test('keeps the guest flights after a sign-out during the upload', async () => {
   const {runMerge} = await prepareMerge(() => useSessionStore.setState({pendingAccount: null}));
   await expect(runMerge()).rejects.toThrow('is not the pending account');
   expect(await readGuestSummaries()).toHaveLength(1);
+});
+
+describe('a flight that the server rejects', () => {
+  async function prepareRejection(isRejected) {
+    await storeGuestFlight('second');
+    const {api, batches, runMerge} = await prepareMerge();
+    const acceptBatch = api.routes['POST /flights/merge'];
+    api.routes['POST /flights/merge'] = call =>
+      isRejected(call.body.details[1])
+        ? createErrorResponse(422, 'invalidRequest', 'details.1')
+        : acceptBatch(call);
+    return {batches, runMerge};
+  }
+
+  test('is merged from its summary when only its forecast is invalid', async () => {
+    const {batches, runMerge} = await prepareRejection(detail => detail.forecast !== null);
+    await runMerge();
+    expect(batches).toEqual([['first', 'second']]);
+  });
+
+  test('is named in the error when its summary is invalid', async () => {
+    const {runMerge} = await prepareRejection(() => true);
+    await expect(runMerge()).rejects.toMatchObject({flight: {id: 'second'}});
+  });
+});
+
+describe('a flight whose id changes', () => {
+  async function mergeUnderNewId() {
+    const {api, runMerge} = await prepareMerge();
+    api.routes['POST /flights/merge'] = {flightIds: {first: 'merged'}};
+    saveLocalTakeoff('first', {atMs: 5, overridesReport: false});
+    setFlightRefused('first', true);
+    await runMerge();
+  }
+
+  test('keeps its local takeoff time', async () => {
+    await mergeUnderNewId();
+    expect(useTakeoffStore.getState().takeoffs).toMatchObject([{flightId: 'merged', atMs: 5}]);
+  });
+
+  test('keeps its refused notification request', async () => {
+    await mergeUnderNewId();
+    expect(useNotificationStore.getState().refusedFlightIds).toEqual(['merged']);
+  });
 });

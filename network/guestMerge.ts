@@ -1,49 +1,21 @@
 // Moves a guest's flights into the pending account. The server ignores a flight that it already
 // has, so an interrupted merge starts again from the beginning.
-import {readBody} from 'network/apiClient';
 import {defineFlightListQuery, type QueryDefinition} from 'network/flightQueries';
+import {type MergedFlightIds, uploadGuestFlights} from 'network/guestFlightUpload';
 import {getOwnerKey} from 'network/queryKeys';
 import type {Runtime} from 'network/runtime';
-import {readGuestDetails, readGuestSummaries} from 'stores/guestFlightStorage';
+import {readGuestSummaries} from 'stores/guestFlightStorage';
+import {replaceFlightIds} from 'stores/replaceFlightIds';
 import {useSessionStore} from 'stores/sessionStore';
-import type {FlightSummary, MergeRequest, MergeResult} from 'types/generated/api';
-import {type BatchLimits, splitIntoBatches} from 'utils/batches';
-
-// Far below the server's limits, so that a batch uploads within the request timeout on mobile data.
-const MERGE_BATCH_LIMITS: BatchLimits = {maxItemCount: 50, maxJsonLength: 500_000};
-
-/** The id in the account of each guest flight id. */
-export type MergedFlightIds = MergeResult['flightIds'];
-
-/** A flight whose stored detail is corrupt is merged from its summary. */
-async function readMergeDetails(flights: FlightSummary[]): Promise<MergeRequest['details']> {
-  const records = await readGuestDetails(flights.map(flight => flight.id));
-  const detailsById = new Map(records.map(({value}) => [value.flight.id, value]));
-  return flights.map(
-    flight =>
-      detailsById.get(flight.id) ?? {
-        flight,
-        forecast: null,
-        aircraft: null,
-        aircraftAgeYears: null,
-        arrivalWeather: null,
-        notifications: [],
-        pro: null,
-      },
-  );
-}
 
 /** Repeats until no flight is left, because the guest can add one during the upload. */
-async function uploadGuestFlights(runtime: Runtime, accountId: string): Promise<MergedFlightIds> {
+async function uploadAllFlights(runtime: Runtime, accountId: string): Promise<MergedFlightIds> {
   const flightIds: MergedFlightIds = {};
   const sentIds = new Set<string>();
   let flights = await readGuestSummaries();
   while (flights.length > 0) {
     flights.forEach(flight => sentIds.add(flight.id));
-    for (const details of splitIntoBatches(await readMergeDetails(flights), MERGE_BATCH_LIMITS)) {
-      const result = await readBody(runtime.api.POST('/flights/merge', {body: {details}}));
-      Object.assign(flightIds, result.flightIds);
-    }
+    Object.assign(flightIds, await uploadGuestFlights(runtime.api, flights));
     // With the account's list cached first, losing the connection afterward hides no flight.
     await runtime.queryClient.query({...defineFlightListQuery(runtime, accountId), staleTime: 0});
     flights = (await readGuestSummaries()).filter(flight => !sentIds.has(flight.id));
@@ -52,13 +24,15 @@ async function uploadGuestFlights(runtime: Runtime, accountId: string): Promise<
 }
 
 async function mergeGuestFlights(runtime: Runtime, accountId: string): Promise<MergedFlightIds> {
-  const flightIds = await uploadGuestFlights(runtime, accountId);
+  const flightIds = await uploadAllFlights(runtime, accountId);
   const {pendingAccount} = useSessionStore.getState();
   if (pendingAccount?.id !== accountId) {
     throw new Error(`account ${accountId} is not the pending account`);
   }
   // Deleting after the last batch keeps every flight visible while the user is still a guest.
   await Promise.all(Object.keys(flightIds).map(id => runtime.guestFlights.deleteFlight(id)));
+  // An id changes when the account already has the same leg.
+  replaceFlightIds(flightIds);
   useSessionStore.setState({account: pendingAccount, pendingAccount: null});
   runtime.queryClient.removeQueries({queryKey: getOwnerKey(null)});
   return flightIds;

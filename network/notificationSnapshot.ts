@@ -1,32 +1,13 @@
 import type {CachedFlightDetail, CachedFlightList} from 'network/flightCache';
-import {defineGuestMergeQuery, type MergedFlightIds} from 'network/guestMerge';
 import {refreshPermission} from 'network/notificationPermission';
 import {getSentMessagesKey} from 'network/notificationQueries';
 import {getFlightDetailKey, getFlightListKey} from 'network/queryKeys';
 import type {Runtime} from 'network/runtime';
-import {
-  recordShownMessages,
-  updateNotificationStore,
-  useNotificationStore,
-} from 'stores/notificationStore';
+import {updateNotificationStore, useNotificationStore} from 'stores/notificationStore';
 import {useSessionStore} from 'stores/sessionStore';
 import {useSettingsStore} from 'stores/settingsStore';
 import type {NotificationMessage} from 'types/generated/api';
 import type {NotificationSnapshot} from 'utils/notifications/notificationPlan';
-
-function listShownIds(): string[] {
-  return useNotificationStore.getState().shownMessages.map(message => message.id);
-}
-
-/** A message id starts with its flight id, which changes when the account has the same leg. */
-function recordMergedMessages(runtime: Runtime, accountId: string, nowMs: number): void {
-  const {queryKey} = defineGuestMergeQuery(runtime, accountId);
-  const flightIds = runtime.queryClient.getQueryData<MergedFlightIds>(queryKey) ?? {};
-  const mergedIds = listShownIds().map(messageId =>
-    messageId.replace(/^[^:]+/, flightId => flightIds[flightId] ?? flightId),
-  );
-  recordShownMessages(mergedIds, nowMs);
-}
 
 /** Collects the state of the OS, the stores and the cache. Null until the flight list is known. */
 export async function loadNotificationSnapshot(
@@ -41,9 +22,6 @@ export async function loadNotificationSnapshot(
   const isReceiving = hasPermission && ownerId !== null;
   const receivingSinceMs = isReceiving ? (state.receivingSinceMs ?? nowMs) : null;
   updateNotificationStore({receivingSinceMs});
-  if (ownerId !== null) {
-    recordMergedMessages(runtime, ownerId, nowMs);
-  }
 
   const list = queryClient.getQueryData<CachedFlightList>(getFlightListKey(ownerId));
   if (!list) {
@@ -64,6 +42,6 @@ export async function loadNotificationSnapshot(
     receivingSinceMs,
     scheduledMessages: state.scheduledMessages,
     pendingIds,
-    shownIds: listShownIds(),
+    shownIds: state.shownMessages.map(message => message.id),
   };
 }

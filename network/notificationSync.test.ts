@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {runBackgroundRefresh} from 'network/backgroundRefresh';
-import {defineGuestMergeQuery} from 'network/guestMerge';
 import {syncNotifications} from 'network/notificationSync';
 import {recordShownMessages} from 'stores/notificationStore';
+import {replaceFlightIds} from 'stores/replaceFlightIds';
 import {listKinds} from 'test/factories/notifications';
-import {ACCOUNT, createHeadlessDevice} from 'test/support/headlessDevice';
+import {createHeadlessDevice} from 'test/support/headlessDevice';
 import {MINUTE_MS} from 'utils/time';
 
 function addMinutes(time, minutes) {
@@ -72,8 +72,7 @@ test('a schedule that the OS rejects is retried by the next run', async () => {
 test('a message shown to a guest is not repeated under the id of the merged flight', async () => {
   const {runtime, clock, push} = await createHeadlessDevice();
   recordShownMessages(['guest-flight:preflight'], clock.nowMs);
-  const {queryKey} = defineGuestMergeQuery(runtime, ACCOUNT.id);
-  runtime.queryClient.setQueryData(queryKey, {'guest-flight': 'flight-1'});
+  replaceFlightIds({'guest-flight': 'flight-1'});
   await runBackgroundRefresh(runtime);
   expect(listKinds(push.listSchedules())).toEqual(['reminder']);
 });

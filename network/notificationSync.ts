@@ -69,7 +69,7 @@ async function applyPlan(
   }
 }
 
-/** Brings the device's notifications in line with the cached flights. It makes no request. */
+/** Reconciles the device's notifications with the cached flights. It makes no request. */
 export function syncNotifications(runtime: Runtime, options: SyncOptions = {}): Promise<void> {
   return runInOrder(QUEUE_KEY, () => applyPlan(runtime, options));
 }

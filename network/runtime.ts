@@ -5,7 +5,11 @@ import {restoreGuestFlights} from 'network/flightCache';
 import type {FlightRepository} from 'network/flightRepository';
 import {createGuestFlightRepository} from 'network/guestFlightRepository';
 import {createQueryClient} from 'network/queryClient';
-import {restoreQueries, startPersistingQueries} from 'network/queryPersistence';
+import {
+  restoreQueries,
+  startPersistingQueries,
+  type WriteFailureStore,
+} from 'network/queryPersistence';
 import type {AppServices} from 'services/appServices';
 import {loadStores} from 'stores/loadStores';
 
@@ -14,6 +18,7 @@ export interface Runtime {
   services: AppServices;
   api: ApiClient;
   queryClient: QueryClient;
+  cacheWriteFailures: WriteFailureStore;
   accountFlights: FlightRepository;
   guestFlights: FlightRepository;
 }
@@ -28,11 +33,12 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
     restoreQueries(queryClient),
     restoreGuestFlights(queryClient, services.clock.getTime()),
   ]);
-  startPersistingQueries(queryClient);
+  const cacheWriteFailures = startPersistingQueries(queryClient);
   return {
     services,
     api,
     queryClient,
+    cacheWriteFailures,
     accountFlights: createAccountFlightRepository(api),
     guestFlights: createGuestFlightRepository(api, services.clock),
   };

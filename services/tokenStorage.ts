@@ -12,7 +12,8 @@ const TOKEN_KEY = 'sessionToken';
 const OPTIONS = {keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY};
 
 export const secureTokenStorage: TokenStorage = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  // A token that cannot be decrypted would fail every request, including the next sign-in.
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
   writeToken: token => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };

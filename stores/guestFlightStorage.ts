@@ -9,6 +9,7 @@ import {
 } from 'stores/recordStorage';
 import {STORAGE_PREFIXES} from 'stores/storageKeys';
 import type {FlightDetail, FlightSummary} from 'types/generated/api';
+import {buildDetailFromSummary} from 'utils/flights/flightSummary';
 
 export async function readGuestSummaries(): Promise<FlightSummary[]> {
   const keys = await listRecordKeys(STORAGE_PREFIXES.guestSummary);
@@ -16,9 +17,24 @@ export async function readGuestSummaries(): Promise<FlightSummary[]> {
   return records.filter(record => record !== null).map(record => record.value);
 }
 
-export async function readGuestDetails(flightIds: string[]): Promise<StoredRecord<FlightDetail>[]> {
+/** Omits each detail whose record is absent or corrupt. */
+export async function readIntactGuestDetails(
+  flightIds: string[],
+): Promise<StoredRecord<FlightDetail>[]> {
   const keys = flightIds.map(flightId => STORAGE_PREFIXES.guestDetail + flightId);
   return (await readRecords<FlightDetail>(keys)).filter(record => record !== null);
+}
+
+/** A detail whose record is corrupt is rebuilt from its summary. Null when neither is readable. */
+export async function readGuestFlight(
+  flightId: string,
+): Promise<StoredRecord<FlightDetail> | null> {
+  const [detail] = await readIntactGuestDetails([flightId]);
+  if (detail) {
+    return detail;
+  }
+  const [summary] = await readRecords<FlightSummary>([STORAGE_PREFIXES.guestSummary + flightId]);
+  return summary ? {...summary, value: buildDetailFromSummary(summary.value)} : null;
 }
 
 export async function writeGuestFlight(detail: FlightDetail, savedAtMs: number): Promise<void> {
@@ -28,11 +44,9 @@ export async function writeGuestFlight(detail: FlightDetail, savedAtMs: number):
   });
 }
 
-export async function deleteGuestFlights(flightIds: string[]): Promise<void> {
-  await deleteRecords(
-    flightIds.flatMap(flightId => [
-      STORAGE_PREFIXES.guestSummary + flightId,
-      STORAGE_PREFIXES.guestDetail + flightId,
-    ]),
-  );
+export async function deleteGuestFlight(flightId: string): Promise<void> {
+  await deleteRecords([
+    STORAGE_PREFIXES.guestSummary + flightId,
+    STORAGE_PREFIXES.guestDetail + flightId,
+  ]);
 }

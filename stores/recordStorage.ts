@@ -18,6 +18,9 @@ export interface StoredRecord<Value> {
   savedAtMs: number;
 }
 
+/** The device rejected a write, usually because its storage is full. */
+export class StorageError extends Error {}
+
 function getChunkKeyPrefix(key: string): string {
   return `${STORAGE_PREFIXES.chunk}${key}/`;
 }
@@ -62,9 +65,12 @@ export async function readRecords<Value>(keys: string[]): Promise<(StoredRecord<
 }
 
 export async function writeRecords(records: Record<string, StoredRecord<unknown>>): Promise<void> {
-  await AsyncStorage.multiSet(
-    Object.entries(records).flatMap(([key, record]) => encodeRecord(key, record)),
-  );
+  const pairs = Object.entries(records).flatMap(([key, record]) => encodeRecord(key, record));
+  try {
+    await AsyncStorage.multiSet(pairs);
+  } catch (error) {
+    throw new StorageError(`writing ${Object.keys(records).join(', ')} failed`, {cause: error});
+  }
 }
 
 export async function deleteRecords(keys: string[]): Promise<void> {

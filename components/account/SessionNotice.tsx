@@ -1,7 +1,9 @@
+import {RejectedFlightNotice} from 'components/account/RejectedFlightNotice';
 import {NoticeBanner} from 'components/content/NoticeBanner';
 import {useGuestMerge} from 'hooks/useGuestMerge';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {hasErrorCode} from 'network/errors';
+import {RejectedFlightError} from 'network/guestFlightUpload';
 import type {ReactNode} from 'react';
 import {useSessionStore} from 'stores/sessionStore';
 
@@ -28,11 +30,16 @@ export function SessionNotice(): ReactNode {
       <NoticeBanner icon="cloud-upload-outline" text="Moving your flights into your account…" />
     );
   }
+  const retryMerge = (): void => void merge.refetch();
+  if (merge.error instanceof RejectedFlightError) {
+    const {flight} = merge.error;
+    return <RejectedFlightNotice key={flight.id} flight={flight} onDeleted={retryMerge} />;
+  }
   return (
     <NoticeBanner
       icon="cloud-upload-outline"
       text="We couldn’t move your flights into your account yet, so you’re still a guest. They’re all here on this phone, and we’ll keep trying."
-      action={{label: 'Try again', onPress: () => void merge.refetch()}}
+      action={{label: 'Try again', onPress: retryMerge}}
     />
   );
 }

@@ -3,7 +3,7 @@ import {ConfirmPrompt} from 'components/content/ConfirmPrompt';
 import {useDeleteFlight} from 'hooks/useDeleteFlight';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';
-import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {formatRouteCities} from 'utils/flights/flightSummary';
 
 export const DELETE_FLIGHT_TITLE = 'Delete this flight?';
 
@@ -15,11 +15,10 @@ interface DeleteFlightProps {
 
 export function DeleteFlightPrompt({flight, onDeleted, onDismiss}: DeleteFlightProps): ReactNode {
   const deletion = useDeleteFlight(flight.id);
-  const route = `${flight.origin.city} to ${getArrivalAirport(flight).city}`;
   const shareNote = flight.shareToken ? ' Its shared link will stop working.' : '';
   return (
     <ConfirmPrompt
-      text={`${route} will be removed from Lullwing, with its forecast.${shareNote}`}
+      text={`${formatRouteCities(flight)} will be removed from Lullwing, with its forecast.${shareNote}`}
       action={{
         label: 'Delete flight',
         isBusy: deletion.isPending,

@@ -20,7 +20,7 @@ import {
   getPhaseDetail,
 } from 'utils/flights/flightCardStatus';
 import {getFlightPhase, getStatusChip} from 'utils/flights/flightPhase';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
+import {formatFlightNumber, formatRouteCodes, getArrivalAirport} from 'utils/flights/flightSummary';
 
 interface FlightCardProps {
   flight: FlightSummary;
@@ -42,7 +42,7 @@ export function FlightCard({flight, nowMs, onPress}: FlightCardProps): ReactNode
         onPress={onPress}
         style={styles.content}>
         <FlightCardHeader
-          title={formatFlightNumber(flight) ?? `${origin.iata} to ${arrivalAirport.iata}`}
+          title={formatFlightNumber(flight) ?? formatRouteCodes(flight)}
           detail={formatDepartureCountdown(flight, nowMs)}
           caption={formatOperator(flight)}
           trailing={<ToneChip {...getStatusChip(flight, nowMs)} />}

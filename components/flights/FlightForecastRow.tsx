@@ -42,7 +42,7 @@ function StormCount({count}: {count: number | null}): ReactNode {
   );
 }
 
-/** The ride and the storms on a flight card, or the reason that there is no rating. */
+/** The rating and the storm count on a flight card, or the reason that there is no rating. */
 export function FlightForecastRow({forecast}: {forecast: CardForecast}): ReactNode {
   if (forecast.kind !== 'rated') {
     return (

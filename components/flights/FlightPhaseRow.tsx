@@ -19,7 +19,7 @@ interface FlightPhaseRowProps extends PhaseDetail {
   phase: FlightPhase;
 }
 
-/** What matters at this point of the trip: the gate, the time to landing or the belt. */
+/** The detail of the current phase: the gate, the time to landing or the belt. */
 export function FlightPhaseRow({phase, text, highlight}: FlightPhaseRowProps): ReactNode {
   const styles = useStyles();
   return (

@@ -72,7 +72,7 @@ function StopTime({airport, at, scheduledAt = at, align, dayOffset = 0}: StopTim
 interface RouteSummaryProps {
   departure: RouteStop;
   arrival: RouteStop;
-  /** The flown share, from 0 to 1, of a flight that has departed. */
+  /** The flown fraction, from 0 to 1, of a flight that has departed. */
   progress?: number;
 }
 

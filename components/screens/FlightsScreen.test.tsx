@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
 import {ERROR_TEXT} from 'content/errorText';
 import {BOS, HND, LAX, LHR} from 'test/factories/airports';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
@@ -112,6 +113,16 @@ describe('a card', () => {
       {routes: {'GET /flights/flight-1': () => createErrorResponse(500, 'internalError')}},
     );
     expect(screen.queryByText('Saved for offline')).toBeNull();
+  });
+
+  test('is not marked as saved after its write to storage fails', async () => {
+    await showFlight();
+    await screen.findByText('Saved for offline');
+    const rejectWrite = () => Promise.reject(new Error('the disk is full'));
+    await AsyncStorage.multiSet.withImplementation(rejectWrite, async () => {
+      await pullToRefresh();
+      await waitFor(() => expect(screen.queryAllByText('Saved for offline').length).toBe(0));
+    });
   });
 
   test.each([

@@ -35,11 +35,18 @@ export function SignInEmailScreen({navigation, route}: RootScreenProps<'SignInEm
     navigation.navigate('SignInCode', {email, resendAfterSeconds, purpose});
   }
 
+  // The error, and the code that it offers to enter, belong to the address that was submitted.
+  function clearRequestError(): void {
+    if (request.isError) {
+      request.reset();
+    }
+  }
+
   const submitForm = form.handleSubmit(({email}) => {
     if (request.isPending) {
       return;
     }
-    // On Android the next screen makes no room for a keyboard that is already open.
+    // On Android the next screen does not avoid a keyboard that is already open.
     Keyboard.dismiss();
     request.mutate(email, {
       onSuccess: result => openCodeScreen(email, result.resendAfterSeconds),
@@ -66,7 +73,10 @@ export function SignInEmailScreen({navigation, route}: RootScreenProps<'SignInEm
             placeholder="name@example.com"
             value={field.value}
             errorText={fieldState.error?.message}
-            onChangeText={field.onChange}
+            onChangeText={text => {
+              field.onChange(text);
+              clearRequestError();
+            }}
             onSubmitEditing={() => void submitForm()}
             autoFocus
             autoCapitalize="none"

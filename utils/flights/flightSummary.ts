@@ -1,4 +1,4 @@
-import type {Airport, FlightSummary} from 'types/generated/api';
+import type {Airport, FlightDetail, FlightSummary} from 'types/generated/api';
 
 /** "UA 523", or null for a flight entered without a number. */
 export function formatFlightNumber(
@@ -9,6 +9,16 @@ export function formatFlightNumber(
 
 export function getArrivalAirport(flight: FlightSummary): Airport {
   return flight.divertedTo ?? flight.destination;
+}
+
+/** "San Francisco to New York". */
+export function formatRouteCities(flight: FlightSummary): string {
+  return `${flight.origin.city} to ${getArrivalAirport(flight).city}`;
+}
+
+/** "SFO to JFK". */
+export function formatRouteCodes(flight: FlightSummary): string {
+  return `${flight.origin.iata} to ${getArrivalAirport(flight).iata}`;
 }
 
 /** True while the flight belongs on the Flights list. */
@@ -24,4 +34,17 @@ export function isSameLeg(first: FlightSummary, second: FlightSummary): boolean 
     first.originIcao === second.originIcao &&
     first.destIcao === second.destIcao
   );
+}
+
+/** A detail with no data beyond `flight`. The server recomputes the rest for an upcoming flight. */
+export function buildDetailFromSummary(flight: FlightSummary): FlightDetail {
+  return {
+    flight,
+    forecast: null,
+    aircraft: null,
+    aircraftAgeYears: null,
+    arrivalWeather: null,
+    notifications: [],
+    pro: null,
+  };
 }

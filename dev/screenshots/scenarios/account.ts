@@ -70,6 +70,11 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.captureScreen('account-merge-interrupted');
     await driver.page.getByLabel('Settings tab').click();
     await driver.captureScreen('account-merge-interrupted-settings');
+    const json = {code: 'invalidRequest', message: 'the flight is invalid', field: 'details.0'};
+    await driver.page.route('**/flights/merge', route => route.fulfill({status: 422, json}));
+    await driver.pressButton('Try again');
+    await driver.waitForText('Remove this flight');
+    await driver.captureScreen('account-merge-rejected');
   },
   expiredToken: async driver => {
     await driver.signInUser();
