@@ -18,7 +18,7 @@ test.each([
     'Payment due',
     'Pro stays on',
   ],
-  ['a lifetime purchase', createProAccount(), 'Lifetime', 'nothing more to pay'],
+  ['a lifetime purchase', createProAccount(), 'Lifetime', 'never renews'],
   [
     'an expired subscription',
     createAccount({proStatus: 'expired', proExpiresAt}),

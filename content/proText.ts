@@ -27,7 +27,7 @@ export function describeProStatus(account: Account | null): ProStatusText {
     };
   }
   if (account.proStatus === 'lifetime') {
-    return {label: 'Lifetime', text: 'Yours for good, with nothing more to pay.'};
+    return {label: 'Lifetime', text: 'Yours for good. The lifetime plan never renews.'};
   }
   if (account.isProInGrace) {
     return {

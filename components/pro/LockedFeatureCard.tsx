@@ -12,7 +12,7 @@ interface LockedFeatureCardProps {
   children?: ReactNode;
 }
 
-/** Takes the position of a Pro area for a user without Pro, and says what the area would give. */
+/** Replaces a Pro section for a user without Pro, and describes its content. */
 export function LockedFeatureCard({title, text, children}: LockedFeatureCardProps): ReactNode {
   return (
     <SectionCard>

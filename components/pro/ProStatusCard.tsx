@@ -1,8 +1,10 @@
+import {InlineLink} from 'components/content/InlineLink';
 import {ToneChip} from 'components/content/ToneChip';
 import {UpgradeButton} from 'components/pro/UpgradeButton';
 import {AppText} from 'components/text/AppText';
 import {describeProStatus} from 'content/proText';
 import {LinearGradient} from 'expo-linear-gradient';
+import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {HEADER_COLORS, HEADER_THEME} from 'theme/colors';
@@ -12,6 +14,7 @@ import type {Account} from 'types/generated/api';
 
 /** `account` is null for a guest. */
 export function ProStatusCard({account}: {account: Account | null}): ReactNode {
+  const navigation = useRootNavigation();
   const {label, text} = describeProStatus(account);
   const isPaid = account?.isPro && !account.isProInGrace;
   return (
@@ -33,6 +36,13 @@ export function ProStatusCard({account}: {account: Account | null}): ReactNode {
           </AppText>
         </View>
         {!account?.isPro && <UpgradeButton />}
+        {account?.proStatus === 'active' && (
+          <InlineLink
+            label="Switch to lifetime"
+            hasChevron
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
       </LinearGradient>
     </FixedTheme>
   );

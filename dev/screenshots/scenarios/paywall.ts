@@ -55,6 +55,15 @@ export const SCENARIOS: Record<string, Scenario> = {
       await driver.captureScreen(`paywall-${state}`);
     }
   },
+  lifetime: async driver => {
+    await driver.signInUser('monthly');
+    await driver.openPath('pro');
+    await driver.waitForText('Get lifetime');
+    await driver.captureWholePage('paywall-lifetime-offer');
+    await driver.pressButton('Get lifetime');
+    await driver.waitForText('Yours for good');
+    await driver.captureWholePage('paywall-lifetime-unlocked');
+  },
   unavailable: async driver => {
     await driver.openPath('pro', {isOnline: false});
     await driver.waitForText('can’t be reached');
