@@ -1,5 +1,7 @@
 import type {NotificationKind} from 'types/generated/api';
 
+export const NOTIFICATION_KIND_ORDER = ['preflight', 'reminder', 'landed', 'alert'] as const;
+
 export const NOTIFICATION_KINDS = {
   preflight: {
     icon: 'document-text',

@@ -20,9 +20,14 @@ export async function refreshPermission(push: Push): Promise<boolean> {
   return permission === 'granted';
 }
 
+export async function refreshAlarmPermission(push: Push): Promise<void> {
+  updateNotificationStore({canScheduleExactly: await push.canScheduleExactly()});
+}
+
 export async function requestPermission(push: Push): Promise<boolean> {
   const isGranted = await push.requestPermission();
   updateNotificationStore({permission: isGranted ? 'granted' : 'denied'});
+  await refreshAlarmPermission(push);
   return isGranted;
 }
 

@@ -1,5 +1,5 @@
 import {focusManager, noop} from '@tanstack/react-query';
-import {enableRefusedFlights} from 'network/notificationPermission';
+import {enableRefusedFlights, refreshAlarmPermission} from 'network/notificationPermission';
 import {clearNotifications, syncNotifications} from 'network/notificationSync';
 import type {Runtime} from 'network/runtime';
 import {recordShownMessages, useNotificationStore} from 'stores/notificationStore';
@@ -17,6 +17,7 @@ export function startNotificationSync(runtime: Runtime): () => void {
   function handleForeground(): void {
     syncNotifications(runtime, {shouldRenew: true}).catch(noop);
     enableRefusedFlights(runtime).catch(noop);
+    refreshAlarmPermission(push).catch(noop);
   }
 
   const unsubscribers = [

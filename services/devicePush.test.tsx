@@ -86,6 +86,12 @@ test('opens the system settings', async () => {
   ).toHaveBeenCalled();
 });
 
+test('opens the exact alarm setting', async () => {
+  notifee.openAlarmPermissionSettings = jest.fn();
+  await createDevicePush().openAlarmSettings();
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
+});
+
 test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a press from %s', async source => {
   const listener = jest.fn();
   createDevicePush().onPress(listener);

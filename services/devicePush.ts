@@ -8,7 +8,7 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
-import {NOTIFICATION_KINDS} from 'content/notificationKinds';
+import {NOTIFICATION_KIND_ORDER, NOTIFICATION_KINDS} from 'content/notificationKinds';
 import {PermissionStatus} from 'expo';
 import {
   getDevicePushTokenAsync,
@@ -27,7 +27,7 @@ const SMALL_ICON_NAME = 'notification_icon';
 
 const pressSchema = z.object({
   flightId: z.string(),
-  kind: z.enum(['preflight', 'reminder', 'landed', 'alert']),
+  kind: z.enum(NOTIFICATION_KIND_ORDER),
 });
 
 /** Creates one Android channel per kind. An existing channel keeps the user's settings. */
@@ -99,12 +99,17 @@ async function displayMessage(message: NotificationMessage): Promise<void> {
   await notifee.displayNotification(buildNotification(message));
 }
 
-/** Notifee discards an exact alarm without the permission, which is off by default on Android 14. */
-async function selectAlarmType(): Promise<AlarmType> {
+/** The permission is off by default from Android 14. On iOS, Notifee reports it as enabled. */
+async function canScheduleExactly(): Promise<boolean> {
   const {android} = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+/** Notifee discards an exact alarm without the permission. */
+async function selectAlarmType(): Promise<AlarmType> {
+  return (await canScheduleExactly())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
 async function scheduleMessage(message: NotificationMessage): Promise<void> {
@@ -144,6 +149,8 @@ export function createDevicePush(): Push {
     getPermission,
     requestPermission,
     openSettings,
+    canScheduleExactly,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     getToken,
     schedule: scheduleMessage,
     display: displayMessage,

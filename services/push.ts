@@ -12,6 +12,9 @@ export interface Push {
   /** Prompts if the OS allows it, and returns whether the permission is granted. */
   requestPermission: () => Promise<boolean>;
   openSettings: () => Promise<void>;
+  /** False when Android may delay a schedule, because it denies exact alarms. */
+  canScheduleExactly: () => Promise<boolean>;
+  openAlarmSettings: () => Promise<void>;
   /** Returns null when the build has no remote push service. */
   getToken: () => Promise<string | null>;
   /** Shows `message` at its `scheduledFor`, replacing any schedule with the same id. */

@@ -13,8 +13,9 @@ const messageSchema = z.custom<NotificationMessage>(
 );
 
 const stateSchema = z.object({
-  /** The last answer of the OS. */
+  /** The permission that the OS last reported. */
   permission: z.enum(['granted', 'denied', 'undetermined']).catch('undetermined'),
+  canScheduleExactly: z.boolean().catch(true),
   /** The flights whose notifications the user turned on and the OS refused. */
   refusedFlightIds: z.array(z.string()).catch([]),
   /** The time since which the device has had both an account and the permission. */

@@ -3,6 +3,7 @@ import {IconTile} from 'components/content/IconTile';
 import {RowCard} from 'components/content/RowCard';
 import {SectionHeading} from 'components/content/SectionHeading';
 import {SwitchRow} from 'components/form/SwitchRow';
+import {ExactAlarmNotice} from 'components/notifications/ExactAlarmNotice';
 import {NotificationList} from 'components/notifications/NotificationList';
 import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {AppText} from 'components/text/AppText';
@@ -11,7 +12,7 @@ import {useSetFlightNotifications} from 'hooks/useSetFlightNotifications';
 import {getErrorText} from 'network/errors';
 import type {ReactNode} from 'react';
 import type {FlightDetail} from 'types/generated/api';
-import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
+import {formatFlightNumber, formatRouteCodes} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 
 interface NotificationEditorProps {
@@ -24,14 +25,13 @@ export function NotificationEditor({detail, onUpgrade}: NotificationEditorProps)
   const rows = useNotificationRows(detail);
   const choice = useSetFlightNotifications(flight);
   const isEnabled = choice.isPending ? choice.variables : flight.notifyEnabled;
-  const route = `${flight.origin.iata} to ${getArrivalAirport(flight).iata}`;
   return (
     <>
       <PermissionNotice />
       <RowCard>
         <SwitchRow
           title="Notify me"
-          subtitle={joinWithDots(formatFlightNumber(flight), route)}
+          subtitle={joinWithDots(formatFlightNumber(flight), formatRouteCodes(flight))}
           leading={<IconTile icon={isEnabled ? 'notifications' : 'notifications-off'} />}
           value={isEnabled}
           isDisabled={choice.isPending}
@@ -39,6 +39,7 @@ export function NotificationEditor({detail, onUpgrade}: NotificationEditorProps)
         />
       </RowCard>
       {choice.error && <ErrorMessage text={getErrorText(choice.error)} />}
+      {flight.notifyEnabled && <ExactAlarmNotice />}
       <SectionHeading title={isEnabled ? 'What we’ll send' : 'What we’d send'} />
       <NotificationList rows={rows} hasTimes onUpgrade={onUpgrade} />
       <AppText variant="caption" color="secondary" align="center">

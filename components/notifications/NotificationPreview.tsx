@@ -4,6 +4,7 @@ import {ToneChip} from 'components/content/ToneChip';
 import {ActionFooter} from 'components/core/ActionFooter';
 import {Icon} from 'components/core/Icon';
 import {ScrollPage} from 'components/core/ScrollPage';
+import {ExactAlarmNotice} from 'components/notifications/ExactAlarmNotice';
 import {NotificationList} from 'components/notifications/NotificationList';
 import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {AppText} from 'components/text/AppText';
@@ -28,13 +29,13 @@ export function NotificationPreview({detail, onDone}: NotificationPreviewProps):
   const rows = useNotificationRows(detail);
   const summary = summarizeUpcomingRows(rows);
   const choice = useSetFlightNotifications(detail.flight);
-  const isRefused = choice.data?.isRefused ?? false;
+  const needsSystemSetting = choice.data?.needsSystemSetting ?? false;
 
-  // A refusal stays on the screen, because an OS that has refused before shows no prompt.
+  // The screen stays open to link to a system setting, for which the OS shows no prompt.
   function saveChoice(isRequested: boolean): void {
     choice.mutate(isRequested, {
       onSuccess(result) {
-        if (!result.isRefused) {
+        if (!result.needsSystemSetting) {
           onDone();
         }
       },
@@ -60,9 +61,10 @@ export function NotificationPreview({detail, onDone}: NotificationPreviewProps):
         <NotificationList rows={rows} />
       </ScrollPage>
       <ActionFooter>
-        {isRefused && <PermissionNotice />}
+        {needsSystemSetting && <PermissionNotice />}
+        {needsSystemSetting && <ExactAlarmNotice />}
         {choice.error && <ErrorMessage text={getErrorText(choice.error)} />}
-        {summary && !isRefused ? (
+        {summary && !needsSystemSetting ? (
           <>
             <ActionButton
               label="Allow"

@@ -8,6 +8,7 @@ import {TabTitleBar} from 'components/core/TabTitleBar';
 import {FlightList} from 'components/flights/FlightList';
 import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {useFlightList} from 'hooks/useFlightList';
+import {useHasNotifyingFlight} from 'hooks/useHasNotifyingFlight';
 import {useNow} from 'hooks/useNow';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
@@ -17,6 +18,7 @@ export function FlightsScreen(): ReactNode {
   const navigation = useRootNavigation();
   const nowMs = useNow();
   const query = useFlightList();
+  const hasNotifyingFlight = useHasNotifyingFlight();
   const list = query.data;
   const flights = (list?.flights ?? [])
     .filter(flight => isFlightListed(flight, nowMs))
@@ -38,7 +40,7 @@ export function FlightsScreen(): ReactNode {
           <>
             {list && <FreshnessNotice refreshedAtMs={list.refreshedAtMs} error={query.error} />}
             <SessionNotice />
-            <PermissionNotice />
+            {hasNotifyingFlight && <PermissionNotice />}
           </>
         }
         emptyContent={

@@ -72,13 +72,26 @@ describe('the preview', () => {
     expect(getRequestBodies(api, 'PATCH /auth/session')).toEqual([]);
   });
 
-  test('after a refusal, links to the system settings and leaves the flight off', async () => {
-    const {push, flight} = await refusePermission();
+  test('after a refusal, links to the system settings', async () => {
+    const {push} = await refusePermission();
     await pressButton('Open settings');
+    expect(push.settingsOpenCount).toBe(1);
+  });
+
+  test('after a refusal, continues with the flight’s notifications off', async () => {
+    const {flight} = await refusePermission();
     await pressButton('Continue');
     await findSelectedTab('Turbulence');
-    expect(push.settingsOpenCount).toBe(1);
     expect(flight.notifyEnabled).toBe(false);
+  });
+
+  test('offers the exact alarm setting until it is allowed', async () => {
+    const {device, push} = await openPath(PREVIEW_PATH);
+    push.hasAlarmPermission = false;
+    await pressButton('Allow');
+    await pressButton('Get them on time');
+    await reopenApp(device);
+    expect(screen.queryByText(/Reminders can arrive late/)).toBeNull();
   });
 
   test('turns a refused flight on once the system settings allow it', async () => {
@@ -108,6 +121,22 @@ describe('the preview', () => {
     await openPath(PREVIEW_PATH, {status: 'cancelled'});
     await screen.findByText('Nothing to send');
     expect(screen.queryByRole('button', {name: 'Allow'})).toBeNull();
+  });
+});
+
+describe('the Flights list, with the permission denied', () => {
+  test('shows the banner for a refused flight', async () => {
+    const {device} = await refusePermission();
+    await device.restartApp('flights');
+    expect(await screen.findByText(REFUSAL_TEXT)).toBeOnTheScreen();
+  });
+
+  test('shows no banner when no flight has requested notifications', async () => {
+    const {device, push} = await openPath('flights');
+    await screen.findByText('Saved for offline');
+    push.permission = 'denied';
+    await reopenApp(device);
+    expect(screen.queryByText(REFUSAL_TEXT)).toBeNull();
   });
 });
 

@@ -3,13 +3,12 @@ import {ListRow} from 'components/content/ListRow';
 import {RowCard} from 'components/content/RowCard';
 import {SectionHeading} from 'components/content/SectionHeading';
 import {SwitchRow} from 'components/form/SwitchRow';
+import {ExactAlarmNotice} from 'components/notifications/ExactAlarmNotice';
 import {PermissionNotice} from 'components/notifications/PermissionNotice';
 import {ProChip} from 'components/pro/ProChip';
-import {NOTIFICATION_KINDS} from 'content/notificationKinds';
+import {NOTIFICATION_KIND_ORDER, NOTIFICATION_KINDS} from 'content/notificationKinds';
 import type {ReactNode} from 'react';
 import type {NotificationToggles} from 'types/generated/api';
-
-const TOGGLE_ORDER = ['preflight', 'reminder', 'landed', 'alert'] as const;
 
 interface NotificationSectionProps {
   toggles: NotificationToggles;
@@ -28,8 +27,9 @@ export function NotificationSection({
     <>
       <SectionHeading title="Notifications" note="for every flight" />
       <PermissionNotice />
+      <ExactAlarmNotice />
       <RowCard>
-        {TOGGLE_ORDER.map(kind => {
+        {NOTIFICATION_KIND_ORDER.map(kind => {
           const {icon, tone, title, subtitle} = NOTIFICATION_KINDS[kind];
           const rowProps = {title, subtitle, leading: <IconTile icon={icon} tone={tone} />};
           return kind === 'alert' && !isPro ? (

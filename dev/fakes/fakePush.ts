@@ -7,6 +7,8 @@ interface FakePush extends Push {
   /** Setting this is a change in the system settings. */
   permission: PushPermission;
   promptAnswer: 'granted' | 'denied';
+  /** `openAlarmSettings` grants it. */
+  hasAlarmPermission: boolean;
   token: string | null;
   promptCount: number;
   settingsOpenCount: number;
@@ -52,6 +54,7 @@ export function createFakePush(clock: Clock): FakePush {
   const push: FakePush = {
     permission: 'undetermined',
     promptAnswer: 'granted',
+    hasAlarmPermission: true,
     token: 'fake-push-token',
     promptCount: 0,
     settingsOpenCount: 0,
@@ -69,6 +72,8 @@ export function createFakePush(clock: Clock): FakePush {
       return Promise.resolve(push.permission === 'granted');
     },
     openSettings: () => runCommand(() => (push.settingsOpenCount += 1)),
+    canScheduleExactly: () => Promise.resolve(push.hasAlarmPermission),
+    openAlarmSettings: () => runCommand(() => (push.hasAlarmPermission = true)),
     getToken: () => Promise.resolve(push.token),
     schedule: message => runCommand(() => schedules.set(message.id, message)),
     display: message => runCommand(() => deliverMessage(message)),

@@ -1,5 +1,5 @@
-// What one flight will send, in the traveler's words.
-import {NOTIFICATION_KINDS} from 'content/notificationKinds';
+// The status and user-facing text of each notification of one flight.
+import {NOTIFICATION_KIND_ORDER, NOTIFICATION_KINDS} from 'content/notificationKinds';
 import type {
   FlightDetail,
   FlightSummary,
@@ -31,7 +31,7 @@ interface RowContext {
   nowMs: number;
 }
 
-function isAhead(kind: NotificationKind, {detail, nowMs}: RowContext): boolean {
+function isUpcoming(kind: NotificationKind, {detail, nowMs}: RowContext): boolean {
   if (kind === 'landed' || kind === 'alert') {
     return detail.flight.status !== 'landed' && isFlightListed(detail.flight, nowMs);
   }
@@ -48,7 +48,7 @@ function getRowStatus(kind: NotificationKind, context: RowContext): RowStatus {
   if (detail.flight.status === 'cancelled') {
     return 'skipped';
   }
-  if (!isAhead(kind, context)) {
+  if (!isUpcoming(kind, context)) {
     return 'passed';
   }
   if (kind === 'alert' && !isPro) {
@@ -99,15 +99,15 @@ function getContentText(kind: NotificationKind, flight: FlightSummary): string |
 
 export function listNotificationRows(context: RowContext): NotificationRow[] {
   const {flight} = context.detail;
-  return (['preflight', 'reminder', 'landed', 'alert'] as const)
-    .filter(kind => kind !== 'alert' || flight.hasLiveStatus)
-    .map(kind => ({
+  return NOTIFICATION_KIND_ORDER.filter(kind => kind !== 'alert' || flight.hasLiveStatus).map(
+    kind => ({
       kind,
       status: getRowStatus(kind, context),
       ruleText: getRuleText(kind, flight),
       timeText: getTimeText(kind, context),
       contentText: getContentText(kind, flight),
-    }));
+    }),
+  );
 }
 
 /** Counts what is still to be sent, in a sentence. Null when nothing is. */

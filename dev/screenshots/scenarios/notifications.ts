@@ -24,6 +24,15 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.pressButton('Edit notifications');
     await driver.captureWholePage('notifications-edit-refused');
   },
+  inexactAlarms: async driver => {
+    await driver.signInUser();
+    const {flight} = await driver.addFlight(SAMPLE_LEG);
+    await driver.openPath(`flights/${flight.id}/added`);
+    await driver.page.evaluate(() => void (window.fakes.push.hasAlarmPermission = false));
+    await driver.pressButton('Allow');
+    await driver.waitForText('Get them on time');
+    await driver.captureScreen('notifications-inexact-alarms');
+  },
   manual: async driver => {
     await driver.signInUser();
     const notificationToggles = {preflight: true, reminder: false, landed: true, alert: true};
