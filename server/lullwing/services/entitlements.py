@@ -14,6 +14,8 @@ from lullwing.models.entitlement import Entitlement
 from lullwing.models.user import User
 
 RENEWAL_LEAD_HOURS = 24
+# A store can renew at the expiry time itself. Access lasts until two hourly checks have run.
+RENEWAL_LEEWAY_HOURS = 2
 # A store retries a failed payment, so an expired subscription can become active again.
 BILLING_RETRY_DAYS = 60
 
@@ -23,7 +25,7 @@ def get_pro_access(user: User, now: datetime) -> ProAccess:
         VerifiedPurchase(row.transaction_id, row.source, row.state, row.expires_at)
         for row in user.entitlements
     ]
-    return derive_pro_access(purchases, now)
+    return derive_pro_access(purchases, now - timedelta(hours=RENEWAL_LEEWAY_HOURS))
 
 
 def has_pro_access(user: User, now: datetime) -> bool:

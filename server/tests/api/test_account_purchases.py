@@ -3,6 +3,7 @@ import pytest
 from dev.fakes.purchase_verifier import StoreMode
 from lullwing.domain.account_records import EntitlementState
 from lullwing.models.entitlement import Entitlement
+from lullwing.services.entitlements import RENEWAL_LEEWAY_HOURS
 from tests.support.accounts import count_rows, get_error, map_concurrently, post_receipt, sign_in
 
 MONTHLY_RECEIPT = "dev:monthly:1"
@@ -25,7 +26,7 @@ def test_subscription_is_active_until_its_period_ends(user_client):
 
 def test_subscription_expires_without_a_renewal(user_client, clock):
     post_receipt(user_client, MONTHLY_RECEIPT)
-    clock.advance_time(days=30)
+    clock.advance_time(days=30, hours=RENEWAL_LEEWAY_HOURS)
 
     assert get_pro_fields(user_client.get("/account")) == (False, "expired", "2027-08-14T15:41:00Z")
 

@@ -11,6 +11,7 @@ from lullwing.models.user import AuthSession
 from lullwing.services.entitlements import BILLING_RETRY_DAYS, RENEWAL_LEAD_HOURS
 from lullwing.services.sessions import SESSION_IDLE_TIMEOUT_DAYS
 from lullwing.tasks.accounts import prune_credentials, renew_subscriptions
+from lullwing.tasks.celery_app import INTERVAL_BY_TASK
 from tests.support.accounts import count_rows, post_code, post_receipt, receive_code
 
 RECEIPT = "dev:monthly:1"
@@ -36,6 +37,13 @@ def test_subscription_is_renewed_before_it_expires(subscriber_client, clock):
     clock.advance_time(days=BILLING_PERIOD_DAYS, hours=-RENEWAL_LEAD_HOURS)
 
     assert renew_and_get_account(subscriber_client)["proExpiresAt"] == "2027-09-13T15:41:00Z"
+
+
+def test_subscription_lasts_from_its_expiry_to_the_next_check(subscriber_client, clock):
+    clock.advance_time(days=BILLING_PERIOD_DAYS)
+    clock.now += INTERVAL_BY_TASK[renew_subscriptions.name]
+
+    assert subscriber_client.get("/account").json["proStatus"] == "active"
 
 
 def test_subscription_far_from_expiry_is_not_verified(subscriber_client, store, clock):
