@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 
 from lullwing.domain.alert_rules import select_alert_kinds
 from lullwing.domain.notification_records import (
@@ -26,6 +26,7 @@ from lullwing.models.status_event import StatusEvent
 
 RECENT_NOTIFICATION_HOURS = 24
 MAX_RECENT_NOTIFICATION_COUNT = 50
+NOTIFICATION_RETENTION_DAYS = 30
 
 
 def schedule_new_flights(flight_ids: Collection[UUID], now: datetime) -> None:
@@ -61,6 +62,11 @@ def load_recent_messages(user_id: UUID, now: datetime) -> list[NotificationMessa
         .limit(MAX_RECENT_NOTIFICATION_COUNT)
     ).all()
     return [build_sent_message(row, row.title, row.body) for row in reversed(rows)]
+
+
+def delete_old_notifications(now: datetime) -> None:
+    scheduled_before = now - timedelta(days=NOTIFICATION_RETENTION_DAYS)
+    db.session.execute(delete(Notification).where(Notification.scheduled_for <= scheduled_before))
 
 
 def build_sent_message(row: Notification, title: str, body: str) -> NotificationMessage:
