@@ -2,5 +2,7 @@
 
 from dev.app import create_dev_app
 from dev.settings import DevSettings
+from dev.websockets import drop_closed_websockets
 
 app = create_dev_app(DevSettings())
+drop_closed_websockets(app)

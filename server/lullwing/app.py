@@ -2,12 +2,13 @@
 
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, request
 from flask_compress import Compress
 from flask_migrate import Migrate
 from sqlalchemy import URL, make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from lullwing.adapters.redis_client import REDIS_TIMEOUT_OPTIONS
 from lullwing.adapters.socket_gateway import SocketGateway
 from lullwing.api.blueprints import register_blueprints
 from lullwing.api.errors import register_error_handlers
@@ -20,8 +21,16 @@ from lullwing.services.announcements import find_session_ids
 from lullwing.settings import Settings
 from lullwing.tasks.celery_app import create_celery_app
 
-MAX_BODY_BYTES = 16 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+# Ends a connection to a host that has disappeared, which TCP alone retries for 15 min.
+DATABASE_TCP_TIMEOUT_MS = 10_000
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+class LullwingApp(Flask):
+    def log_exception(self, exc_info: object) -> None:
+        """Log the route's pattern. Flask logs the path, which can hold a share token."""
+        self.logger.exception("Exception on %s %s", request.method, request.url_rule)
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -30,23 +39,26 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def create_app(settings: Settings, services: Services) -> Flask:
-    app = Flask("lullwing", static_folder=None)
+    app = LullwingApp("lullwing", static_folder=None)
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {
+                "options": "-c timezone=UTC",
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+                "tcp_user_timeout": DATABASE_TCP_TIMEOUT_MS,
+            },
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}:limits"},
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_key_prefix}:limits",
+            **REDIS_TIMEOUT_OPTIONS,
+        },
         COMPRESS_ALGORITHM="gzip",
     )
     attach_dependencies(app, settings, services)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
-    )
 
     db.init_app(app)
     limiter.init_app(app)
@@ -58,4 +70,8 @@ def create_app(settings: Settings, services: Services) -> Flask:
     register_blueprints(app)
     register_error_handlers(app)
     register_socket_handlers(socket_gateway.socketio)
+    # The outermost middleware, so that Socket.IO connections get the client address too.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
     return app

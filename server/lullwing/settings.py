@@ -44,12 +44,12 @@ class WeatherSettings(BaseSettings):
 
 
 class Settings(WeatherSettings):
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "lullwing"
     """Separates deployments that share one Redis database."""
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://")
     """The server's external address, used in share links."""
     trusted_proxy_count: int = Field(default=0, ge=0)
     """The number of reverse proxies that append to `X-Forwarded-For`."""

@@ -67,14 +67,15 @@ def test_start_without_settings_names_each_missing_variable_on_one_line(capsys):
     )
 
 
-def test_start_with_a_short_secret_key_names_the_variable_without_its_value(monkeypatch, capsys):
-    monkeypatch.setenv("SECRET_KEY", "hunter2")
+@pytest.mark.parametrize("name", ["SECRET_KEY", "DATABASE_URL", "REDIS_URL", "PUBLIC_URL"])
+def test_start_with_an_invalid_setting_names_it_without_its_value(monkeypatch, capsys, name):
+    monkeypatch.setenv(name, "hunter2")
 
     with pytest.raises(SystemExit):
         create_production_app()
 
     (line,) = capsys.readouterr().err.splitlines()
-    assert "invalid environment variable SECRET_KEY" in line
+    assert f"invalid environment variable {name}" in line
     assert "hunter2" not in line
 
 

@@ -23,7 +23,13 @@ from lullwing.domain.errors import ErrorCode, LullwingError
 from lullwing.models.base import db
 from lullwing.services.accounts import find_or_create_user, update_user_settings
 from lullwing.services.sessions import create_session_token, revoke_session, set_push_token
-from lullwing.services.sign_in_codes import hash_email, issue_code, redeem_code
+from lullwing.services.sign_in_codes import (
+    cancel_resend_interval,
+    hash_email,
+    issue_code,
+    redeem_code,
+    start_resend_interval,
+)
 
 blueprint = Blueprint("auth", __name__)
 
@@ -34,8 +40,7 @@ blueprint = Blueprint("auth", __name__)
 def request_sign_in_code(body: SignInCodeRequest) -> SignInCodeResult:
     """Send a sign-in code by email."""
     with limit_codes_sent_to(hash_email(body.email)):
-        issue_code(body.email, get_current_time())
-    db.session.commit()
+        _send_code(body.email)
     return SignInCodeResult(resend_after_seconds=RESEND_INTERVAL_SECONDS)
 
 
@@ -69,4 +74,18 @@ def update_session(body: SessionChanges) -> None:
 def delete_session() -> None:
     """Revoke this device's token."""
     revoke_session(get_current_session())
+    db.session.commit()
+
+
+def _send_code(email: str) -> None:
+    now = get_current_time()
+    previous_sent_at = start_resend_interval(email, now)
+    # Releases the connection, so that a slow SMTP server cannot exhaust the pool.
+    db.session.commit()
+    try:
+        issue_code(email, now)
+    except LullwingError:
+        cancel_resend_interval(email, now, previous_sent_at)
+        db.session.commit()
+        raise
     db.session.commit()

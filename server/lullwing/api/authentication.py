@@ -9,12 +9,17 @@ from lullwing.models.user import AuthSession, User
 from lullwing.services.sessions import authenticate_token, extend_session, is_extension_due
 
 
-def authenticate_request() -> None:
-    authorization = request.authorization
-    if authorization is None or authorization.type != "bearer" or not authorization.token:
+def read_bearer_token() -> str:
+    # `request.authorization` raises `ValueError` on non-ASCII Basic credentials.
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
         raise LullwingError(ErrorCode.UNAUTHORIZED, "Authorization header must hold a bearer token")
+    return token.strip()
+
+
+def authenticate_request() -> None:
     now = get_current_time()
-    g.auth_session = authenticate_token(authorization.token, get_settings().secret_key, now)
+    g.auth_session = authenticate_token(read_bearer_token(), get_settings().secret_key, now)
     if is_extension_due(g.auth_session, now):
         extend_session(g.auth_session, now)
         db.session.commit()

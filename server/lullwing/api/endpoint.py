@@ -10,8 +10,11 @@ from typing import get_type_hints
 
 from flask import Response, request
 from pydantic import BaseModel
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from lullwing.api.authentication import authenticate_request
+
+MAX_BODY_BYTES = 16 * 1024
 
 type View = Callable[..., BaseModel | None]
 type FlaskView = Callable[..., Response]
@@ -33,13 +36,22 @@ class EndpointDefinition:
 _definitions_by_view: dict[View, EndpointDefinition] = {}
 
 
+def _read_body(max_body_bytes: int) -> bytes:
+    # Werkzeug truncates a chunked body at its limit without an error, so one more byte is read.
+    request.max_content_length = max_body_bytes + 1
+    body_bytes = request.get_data()
+    if len(body_bytes) > max_body_bytes:
+        raise RequestEntityTooLarge
+    return body_bytes
+
+
 def define_endpoint(
-    access: Access, max_body_bytes: int | None = None
+    access: Access, max_body_bytes: int = MAX_BODY_BYTES
 ) -> Callable[[View], FlaskView]:
     """Turn a typed function into a Flask view.
 
     The annotations of the `query` and `body` parameters validate the request. The return
-    annotation is the 200 response, or None for 204. `max_body_bytes` replaces the default limit.
+    annotation is the 200 response, or None for 204.
     """
 
     def decorate_view(view: View) -> FlaskView:
@@ -59,8 +71,8 @@ def define_endpoint(
             if definition.query_model:
                 arguments["query"] = definition.query_model.model_validate(request.args.to_dict())
             if definition.body_model:
-                request.max_content_length = max_body_bytes
-                arguments["body"] = definition.body_model.model_validate_json(request.get_data())
+                body_bytes = _read_body(max_body_bytes)
+                arguments["body"] = definition.body_model.model_validate_json(body_bytes)
             result = view(**arguments)
             if result is None:
                 return Response(status=HTTPStatus.NO_CONTENT)

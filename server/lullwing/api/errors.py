@@ -7,6 +7,7 @@ from flask import Flask, Response
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from lullwing.domain.errors import ErrorCode, LullwingError
@@ -14,6 +15,7 @@ from lullwing.serialization import JsonModel
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 # Every other code is 422.
 STATUS_BY_CODE = {
     ErrorCode.UNAUTHORIZED: HTTPStatus.UNAUTHORIZED,
@@ -64,8 +66,8 @@ def _handle_validation_error(error: ValidationError) -> Response:
     )
 
 
-def _handle_database_error(error: OperationalError) -> Response:
-    logger.error("PostgreSQL request failed: %s", error.orig)
+def _handle_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    logger.error("PostgreSQL request failed: %s", error.__cause__ or error)
     return _create_response(
         HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"
     )
@@ -74,11 +76,14 @@ def _handle_database_error(error: OperationalError) -> Response:
 def _handle_http_error(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     code = CODE_BY_STATUS.get(status, ErrorCode.INVALID_REQUEST)
-    return _create_response(status, code, error.description or error.name)
+    response = _create_response(status, code, error.description or error.name)
+    response.headers.extend(header for header in error.get_headers() if header[0] != "Content-Type")
+    return response
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(LullwingError, _handle_lullwing_error)
     app.register_error_handler(ValidationError, _handle_validation_error)
-    app.register_error_handler(OperationalError, _handle_database_error)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_type, _handle_database_error)
     app.register_error_handler(HTTPException, _handle_http_error)

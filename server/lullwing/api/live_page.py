@@ -4,6 +4,7 @@ from http import HTTPStatus
 
 from flask import Blueprint, Response, render_template, request
 
+from lullwing.api.rate_limits import limit_page_file_requests, limit_page_requests
 from lullwing.context import get_current_time
 from lullwing.domain.flight_snapshot import FlightSnapshot
 from lullwing.domain.leg_records import FlightStatus
@@ -39,12 +40,14 @@ STEP_INDEX_BY_STATUS = {
 blueprint = Blueprint(
     "live_page", __name__, static_folder="../static/live", static_url_path="/static/live"
 )
+limit_page_file_requests(blueprint)
 blueprint.add_app_template_filter(format_dated_time)
 blueprint.add_app_template_filter(format_local_date)
 blueprint.add_app_template_filter(format_local_time)
 
 
 @blueprint.get("/live/<token>")
+@limit_page_requests
 def get_live_page(token: str) -> Response:
     """Render the page. The `map` query parameter is the key of land that the client has."""
     now = get_current_time()

@@ -26,14 +26,18 @@ def create_session_token(user: User, secret_key: SecretStr, now: datetime) -> st
     return jwt.encode({"jti": str(auth_session.id)}, secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str, secret_key: SecretStr, now: datetime) -> AuthSession:
+def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["jti"]}
         )
     except jwt.InvalidTokenError as error:
         raise LullwingError(ErrorCode.UNAUTHORIZED, "bearer token is invalid") from error
-    auth_session = db.session.get(AuthSession, UUID(claims["jti"]))
+    return UUID(claims["jti"])
+
+
+def authenticate_token(token: str, secret_key: SecretStr, now: datetime) -> AuthSession:
+    auth_session = db.session.get(AuthSession, decode_session_id(token, secret_key))
     if auth_session is None or auth_session.expires_at <= now:
         raise LullwingError(ErrorCode.UNAUTHORIZED, "bearer token is revoked or expired")
     return auth_session

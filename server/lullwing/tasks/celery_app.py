@@ -7,6 +7,8 @@ from flask import Flask
 
 from lullwing.settings import Settings
 
+BROKER_TIMEOUT_SECONDS = 10
+
 # Separate queues let a dedicated worker send notifications during an ingest or a rebuild.
 QUEUE_BY_MODULE = {
     "lullwing.tasks.notifications": "notifications",
@@ -39,7 +41,12 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
     celery_app = Celery(app.name, task_cls=AppContextTask, include=list(QUEUE_BY_MODULE))
     celery_app.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
+        },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,

@@ -1,9 +1,8 @@
 import pytest
 from flask import Flask
 
-from lullwing.api.endpoint import Access, define_endpoint
+from lullwing.api.endpoint import MAX_BODY_BYTES, Access, define_endpoint
 from lullwing.api.errors import register_error_handlers
-from lullwing.app import MAX_BODY_BYTES
 from lullwing.serialization import JsonModel
 from tests.support.accounts import get_error
 
@@ -15,7 +14,6 @@ class Page(JsonModel):
 @pytest.fixture
 def client():
     app = Flask(__name__)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     register_error_handlers(app)
 
     @app.get("/query")
@@ -74,6 +72,18 @@ def test_malformed_json_is_rejected(client, data):
 )
 def test_body_size_is_limited_per_endpoint(client, path, byte_count, expected_status):
     response = client.post(path, data=b'{"rowCount": 1}'.ljust(byte_count))
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("extra_byte_count", "expected_status"), [(0, 200), (1, 413), (999, 413)])
+def test_chunked_body_has_the_same_limit(client, extra_byte_count, expected_status):
+    response = client.post(
+        "/body",
+        data=b'{"rowCount": 1}'.ljust(MAX_BODY_BYTES + extra_byte_count),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
 
     assert response.status_code == expected_status
 

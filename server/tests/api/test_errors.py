@@ -1,9 +1,10 @@
 import pytest
 from flask import Flask
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from lullwing.api.endpoint import MAX_BODY_BYTES
 from lullwing.api.errors import register_error_handlers
-from lullwing.app import MAX_BODY_BYTES
 from lullwing.domain.errors import ErrorCode, LullwingError
 from tests.support.accounts import get_error, post_code_request
 
@@ -25,6 +26,10 @@ def test_unknown_route_is_a_json_error(guest_client):
 
 def test_wrong_method_is_a_json_error(guest_client):
     assert get_error(guest_client.put("/capabilities")) == (405, "invalidRequest")
+
+
+def test_wrong_method_response_lists_the_allowed_methods(guest_client):
+    assert set(guest_client.put("/capabilities").allow) == {"GET", "HEAD", "OPTIONS"}
 
 
 def test_oversized_body_is_a_json_error(guest_client):
@@ -52,9 +57,10 @@ def test_error_field_is_camel_case():
     assert get_exception_response(error).json["field"] == "cruiseFl"
 
 
-def test_database_outage_is_service_unavailable():
-    error = OperationalError("SELECT 1", None, ConnectionRefusedError())
-
+@pytest.mark.parametrize(
+    "error", [OperationalError("SELECT 1", None, ConnectionRefusedError()), PoolTimeoutError()]
+)
+def test_database_outage_is_service_unavailable(error):
     assert get_error(get_exception_response(error)) == (503, "serviceUnavailable")
 
 
@@ -63,3 +69,16 @@ def test_unexpected_exception_text_is_absent_from_the_response():
 
     assert get_error(response) == (500, "internalError")
     assert "private detail" not in response.text
+
+
+def test_unexpected_exception_is_logged_without_the_share_token(app, guest_client, caplog):
+    app.config["PROPAGATE_EXCEPTIONS"] = False
+
+    @app.before_request
+    def raise_exception():
+        raise RuntimeError("unexpected failure")
+
+    guest_client.get("/live/0123abcd")
+
+    assert "RuntimeError: unexpected failure" in caplog.text
+    assert "0123abcd" not in caplog.text

@@ -21,7 +21,8 @@ class SocketClient:
         self._namespace = namespace
         connection.recv()
         connection.send(f"{CONNECT_PACKET_PREFIX}{namespace},{json.dumps(auth)}")
-        self.is_accepted = connection.recv().startswith(CONNECT_PACKET_PREFIX)
+        self.connect_reply = connection.recv()
+        self.is_accepted = self.connect_reply.startswith(CONNECT_PACKET_PREFIX)
 
     def receive_event(self):
         packet = self._connection.recv()
