@@ -1,5 +1,6 @@
 """Constructs the production services and the application that uses them."""
 
+import logging
 import sys
 
 from flask import Flask
@@ -18,6 +19,11 @@ from lullwing.weather.source import create_weather_source
 
 # gunicorn stops on this exit code (`APP_LOAD_ERROR`). On exit code 1 it restarts the worker.
 INVALID_SETTINGS_EXIT_CODE = 4
+LOG_FORMAT = "%(asctime)s [%(process)d] %(levelname)s %(name)s: %(message)s"
+
+
+def configure_logging(**_signal_arguments: object) -> None:
+    logging.basicConfig(level=logging.INFO, format=LOG_FORMAT)
 
 
 def _describe_settings_error(error: ValidationError) -> str:

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from datetime import datetime
 
 from celery import shared_task
+from celery.signals import beat_init
 
 from lullwing.adapters.file_store import FileStore, MissingKeyError, open_file_store
 from lullwing.context import get_current_time, get_settings
@@ -32,6 +33,12 @@ def poll_observations() -> None:
     _poll_feed(store, SIGMET_FEED.file_name, import_storm_advisories)
     prune_observations(get_current_time())
     db.session.commit()
+
+
+@beat_init.connect
+def enqueue_startup_poll(**_signal_arguments: object) -> None:
+    """The scheduler first runs a task one whole interval after its start."""
+    poll_observations.delay()
 
 
 def _poll_feed(
