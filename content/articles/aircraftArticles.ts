@@ -34,7 +34,7 @@ export const AIRCRAFT_ARTICLES = {
       },
       {
         heading: 'What the crew would do',
-        text: 'Each engine has its own controls and fuel feed, and the plane has backup sources of electricity. With one shut down, pilots usually settle at a lower altitude and land at a suitable airport nearby. Ocean routes are planned to stay within reach of one. Many twin-engine jets are approved to be three hours or more from an airport on a single engine.',
+        text: 'Each engine has its own controls and fuel feed, and the plane has backup sources of electricity. With one shut down, pilots usually settle at a lower altitude and land at a suitable airport nearby. Ocean routes are planned to stay within reach of an airport. Many twin-engine jets are approved to fly for three hours or more on one engine to get there.',
       },
       {
         heading: 'Wings do the lifting',
@@ -42,7 +42,7 @@ export const AIRCRAFT_ARTICLES = {
       },
       {
         heading: 'When they go quiet',
-        text: 'The sound often softens soon after takeoff, at each level-off and as the descent begins. That is the pilots asking for less power, like easing off the pedal at the top of a hill.',
+        text: 'The sound often softens soon after takeoff, at the top of the climb and as the descent begins. That is the pilots asking for less power, like easing off the pedal at the top of a hill.',
       },
     ],
     relatedIds: ['sounds', 'wingFlex', 'aircraftAge'],

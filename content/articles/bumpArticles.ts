@@ -14,7 +14,7 @@ export const BUMP_ARTICLES = {
       },
       {
         heading: 'There are no holes in it',
-        text: 'The phrase “air pocket” suggests an empty space with nothing to hold the plane up. No such space exists. In bumpy air there is just as much air flowing over the wings as there was before. It is simply arriving from slightly different directions.',
+        text: 'The phrase “air pocket” suggests an empty space with nothing to hold the plane up. No such space exists. Air keeps flowing over the wings through every bump. It simply arrives at changing speeds and angles, so the lift varies from moment to moment.',
       },
       {
         heading: 'What it means to the crew',
@@ -43,11 +43,11 @@ export const BUMP_ARTICLES = {
       },
       {
         heading: 'Moderate',
-        text: 'Clear, firm bumps, like a gravel road. Drinks can slosh, walking is awkward and you may notice your belt. The sign will likely be on. It can feel like a lot from a passenger seat, and it is familiar work for the pilots.',
+        text: 'Clear, firm bumps, like a gravel road. Drinks can slosh, loose items can shift, walking is difficult and you feel your belt. The sign will likely be on, and service often pauses. It can feel like a lot from a passenger seat, and it is familiar work for the pilots.',
       },
       {
         heading: 'Rough',
-        text: 'Strong bumps that pull you against your belt and can move loose items. Crews usually stop service and sit down, because anyone who is unbelted can be injured. Rough air is uncommon, and pilots generally change altitude or course to spend as little time in it as they can.',
+        text: 'Strong bumps that pull you against your belt and can toss loose items. Crews usually stop service and sit down, because anyone who is unbelted can be injured. Rough air is uncommon, and pilots generally change altitude or course to spend as little time in it as they can.',
       },
       {
         heading: 'Your flight’s rating',
@@ -73,7 +73,7 @@ export const BUMP_ARTICLES = {
       },
       {
         heading: 'What the pilots see',
-        text: 'Airline pilots describe everyday bumps as barely a twitch on the altimeter. They rarely see a change of more than 100 feet (30 meters), on a plane that is miles above the ground. A sharp bump can still lift someone who is unbelted, because it is sudden rather than because it is far.',
+        text: 'Everyday bumps barely register on the altimeter. The plane stays close to its cruising altitude, miles above the ground, usually with the autopilot still flying. Rough air can move it more. A sharp bump can lift someone who is unbelted because it is sudden, even when the distance is small.',
       },
       {
         heading: 'Just after takeoff',

@@ -14,7 +14,7 @@ export const CABIN_ARTICLES = {
       },
       {
         heading: 'Takeoff and climb',
-        text: 'The engines rise to a roar, and the wheels may drum over lights set into the runway. Just after liftoff comes a rumble and a thud as the wheels fold away. Soon the engines soften, because climbing takes less power than taking off. A long whir is the flaps sliding back into the wings.',
+        text: 'The engines rise to a roar, and the wheels may drum over lights set into the runway. Just after liftoff comes a rumble and a thud as the wheels fold away. Soon the engines usually soften, as the pilots change from takeoff power to climb power. A long whir is the flaps sliding back into the wings.',
       },
       {
         heading: 'Along the way',
@@ -40,11 +40,11 @@ export const CABIN_ARTICLES = {
       },
       {
         heading: 'Why the belt matters',
-        text: 'Turbulence can injure people. In a sharp bump, anyone who is not attached to the plane can be thrown against the cabin. US investigators found that nearly all passengers seriously hurt by turbulence were not wearing a seat belt. With the belt fastened, you and the seat move together. Some bumps give no warning, so airlines ask that it stay on whenever you are seated.',
+        text: 'Turbulence can injure people. In a sharp bump, anyone who is unbelted can be lifted from a seat or knocked off their feet. US investigators found that nearly all passengers seriously hurt by turbulence were not wearing a seat belt. With the belt fastened, you and the seat move together. Some bumps give no warning, so airlines ask that it stay on whenever you are seated.',
       },
       {
         heading: 'When the crew sits down',
-        text: 'Hearing “flight attendants, take your seats” can make your stomach tighten. Flight attendants work on their feet beside heavy carts and hot drinks, so they are the people most often hurt by bumps. The announcement gives them the same protection that you have. It is about the air, and is not a sign of trouble with the plane.',
+        text: 'Hearing “flight attendants, take your seats” can make your stomach tighten. Flight attendants work on their feet beside heavy carts and hot drinks, so they are the people most often hurt by bumps. The announcement gives them the same protection that you have. It usually means that bumps are expected, or that takeoff or landing is near.',
       },
     ],
     relatedIds: ['intensities', 'jetStreams', 'fearInTheBody'],
@@ -84,7 +84,7 @@ export const CABIN_ARTICLES = {
     sections: [
       {
         heading: 'A sensitive alarm',
-        text: 'Part of your brain watches for trouble and reacts before you can think. Odd motion, strange sounds and a closed door are plenty to set it off. Like a smoke detector beside a toaster, it is just as loud for toast as for fire. How frightened you feel is not a measure of how the flight is going.',
+        text: 'Part of your brain watches for trouble and reacts before you can think. Odd motion, strange sounds and a closed door are plenty to trigger it. Like a car alarm set off by a passing truck, it sounds at full volume whatever the cause. How frightened you feel is not a measure of how the flight is going.',
       },
       {
         heading: 'What adrenaline does',

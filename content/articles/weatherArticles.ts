@@ -10,7 +10,7 @@ export const WEATHER_ARTICLES = {
     sections: [
       {
         heading: 'Rivers in the sky',
-        text: 'High up, where cold air from the poles meets warmer air, the wind gathers into long, narrow bands called jet streams. They flow mostly from west to east, near the height where airliners cruise, and often pass 100 miles per hour (160 kilometers per hour). They tend to be strongest in winter.',
+        text: 'High up, where cold air from the poles meets warmer air, the wind gathers into long, narrow bands called jet streams. They flow mostly from west to east, near the height where airliners cruise, and can exceed 100 miles per hour (160 kilometers per hour). They tend to be strongest in winter.',
       },
       {
         heading: 'Speed alone is smooth',
@@ -18,7 +18,7 @@ export const WEATHER_ARTICLES = {
       },
       {
         heading: 'The bumps live at the edges',
-        text: 'Where fast air slides past slower air, the boundary can roll into waves and swirls, like water along a riverbank. The air up there is dry, so there is often no cloud to show it. Pilots call this clear-air turbulence, and it often feels like a steady jiggle.',
+        text: 'Where fast air slides past slower air, the boundary can roll into waves and swirls, like water along a riverbank. There is often no cloud to show it. Pilots call this clear-air turbulence, and it often feels like a steady jiggle, though it can be stronger.',
       },
       {
         heading: 'What crews usually do',
@@ -66,7 +66,7 @@ export const WEATHER_ARTICLES = {
       },
       {
         heading: 'How it feels',
-        text: 'A plane crosses rising and settling air in quick turns, so the cabin gets short, busy bumps, like a bus on cobblestones. They can seem bigger than they are when the ground is in view. Small puffy clouds often mark the tops of thermals, and each may bring a nudge as you pass through.',
+        text: 'A plane crosses rising and settling air in quick turns, so the cabin gets short, busy bumps, like a bus on cobblestones. Small puffy clouds often mark the tops of thermals, and each may bring a nudge as you pass through.',
       },
       {
         heading: 'It has a ceiling',
@@ -91,11 +91,11 @@ export const WEATHER_ARTICLES = {
       },
       {
         heading: 'In the air',
-        text: 'A radar in the plane’s nose shows where the heavy rain is, by day or night, even from inside a cloud. Controllers and other crews add what they can see. US guidance for pilots is to stay at least 20 miles (32 kilometers) from the strongest storms.',
+        text: 'A radar in the plane’s nose shows where the heavy rain is, by day or night, even from inside a cloud. Controllers and other crews add what they can see. US guidance for pilots is to stay at least 20 miles (32 kilometers) from the strongest storms. They may pass closer to smaller ones.',
       },
       {
         heading: 'What you might notice',
-        text: 'A detour usually feels like a few unhurried turns. The air near storms can be bumpy, so the seat belt sign often comes on, and you may pass through ordinary cloud or rain. At night, lightning is visible from a long way off and tends to look closer than it is.',
+        text: 'A detour usually feels like a few unhurried turns. The air near storms can be bumpy, so the seat belt sign often comes on, and you may pass through ordinary cloud or rain. At night, lightning is visible from a long way off, and its distance is hard to judge.',
       },
       {
         heading: 'At the airport',
@@ -143,7 +143,7 @@ export const WEATHER_ARTICLES = {
       },
       {
         heading: 'Then it follows your flight',
-        text: 'Lullwing traces the direct route between your airports and checks a point every 50 kilometers (31 miles), at the height and time that you are expected to pass. It looks for changing winds, wind over mountains, rising warm air and thunderstorms. Neighboring points that match become one stretch. The forecast opens 36 hours before departure and updates with each new model run.',
+        text: 'Lullwing traces the direct route between your airports and checks a point every 50 kilometers (31 miles), at an estimate of the height and time that you will pass it. It looks for changing winds, wind over mountains, rising warm air and thunderstorms. Neighboring points that match become one stretch, and recent pilot reports are shown for comparison. The forecast opens 36 hours before departure and updates with each new model run.',
       },
       {
         heading: 'What it cannot know',
