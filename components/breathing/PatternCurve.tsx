@@ -5,6 +5,8 @@ import {
   getBreathSeconds,
   getLungFullness,
 } from 'utils/breathing/breathingPhases';
+import type {Point} from 'utils/geometry/outline';
+import {formatLinePath} from 'utils/geometry/svgPath';
 
 const WIDTH = 100;
 const HEIGHT = 28;
@@ -17,12 +19,11 @@ interface PatternCurveProps {
 
 /** Lung fullness over one breath. */
 export function PatternCurve({pattern, color}: PatternCurveProps): ReactNode {
-  const points = Array.from({length: POINT_COUNT}, (_, index) => {
+  const points = Array.from({length: POINT_COUNT}, (_, index): Point => {
     const progress = index / (POINT_COUNT - 1);
     const fullness = getLungFullness(pattern, progress * getBreathSeconds(pattern));
-    return `${(progress * WIDTH).toFixed(1)} ${((1 - fullness) * HEIGHT).toFixed(2)}`;
+    return [progress * WIDTH, (1 - fullness) * HEIGHT];
   });
-  const path = `M${points.join('L')}`;
   return (
     <Svg
       aria-hidden
@@ -31,7 +32,7 @@ export function PatternCurve({pattern, color}: PatternCurveProps): ReactNode {
       viewBox={`-2 -2 ${WIDTH + 4} ${HEIGHT + 4}`}
       preserveAspectRatio="xMinYMid meet">
       <Path
-        d={path}
+        d={formatLinePath(points)}
         fill={color}
         fillOpacity={0.12}
         stroke={color}

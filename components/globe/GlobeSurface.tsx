@@ -1,5 +1,5 @@
 import {GLOBE_COLORS} from 'components/globe/globeColors';
-import {memo, type ReactNode, useId} from 'react';
+import {memo, type ReactNode, useDeferredValue, useId, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Circle, Defs, Path, RadialGradient, Stop} from 'react-native-svg';
 import type {GlobeCamera} from 'utils/globe/camera';
@@ -14,11 +14,39 @@ function getLightCircle({canvas, center, radius}: GlobeCamera): Record<'cx' | 'c
   return {cx: center.x - litRadius * 0.2, cy: horizonY + litRadius * 0.62, r: litRadius * 1.42};
 }
 
+/** Projected in a deferred render, so that the projection does not delay the screen's opening. */
+function GeographyPaths({camera}: {camera: GlobeCamera}): ReactNode {
+  const deferredCamera = useDeferredValue<GlobeCamera | null>(camera, null);
+  const paths = useMemo(() => deferredCamera && projectSurface(deferredCamera), [deferredCamera]);
+  if (!paths) {
+    return null;
+  }
+  return (
+    <>
+      <Path d={paths.land} fill={GLOBE_COLORS.land} />
+      <Path
+        d={paths.borders}
+        fill="none"
+        stroke={GLOBE_COLORS.border}
+        strokeOpacity={0.55}
+        strokeWidth={0.7}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={paths.graticule}
+        fill="none"
+        stroke={GLOBE_COLORS.graticule}
+        strokeOpacity={0.17}
+        strokeWidth={0.6}
+      />
+    </>
+  );
+}
+
 /** The lit sphere with its land and atmosphere. It renders only when `camera` changes. */
 export const GlobeSurface = memo(function GlobeSurface({camera}: {camera: GlobeCamera}): ReactNode {
   const atmosphereId = useId();
   const shadeId = useId();
-  const paths = projectSurface(camera);
   const disc = {cx: camera.center.x, cy: camera.center.y, r: camera.radius};
   const atmosphere = {...disc, r: disc.r + ATMOSPHERE_THICKNESS};
   const surfaceOffset = disc.r / atmosphere.r;
@@ -42,22 +70,7 @@ export const GlobeSurface = memo(function GlobeSurface({camera}: {camera: GlobeC
       </Defs>
       <Circle {...atmosphere} fill={`url(#${atmosphereId})`} />
       <Circle {...disc} fill={GLOBE_COLORS.ocean} />
-      <Path d={paths.land} fill={GLOBE_COLORS.land} />
-      <Path
-        d={paths.borders}
-        fill="none"
-        stroke={GLOBE_COLORS.border}
-        strokeOpacity={0.55}
-        strokeWidth={0.7}
-        strokeLinejoin="round"
-      />
-      <Path
-        d={paths.graticule}
-        fill="none"
-        stroke={GLOBE_COLORS.graticule}
-        strokeOpacity={0.17}
-        strokeWidth={0.6}
-      />
+      <GeographyPaths camera={camera} />
       <Circle {...disc} fill={`url(#${shadeId})`} />
     </Svg>
   );

@@ -1,18 +1,19 @@
 import {GLOBE_COLORS} from 'components/globe/globeColors';
 import type {ReplayPlayback} from 'hooks/useReplayPlayback';
-import {type ReactNode, useRef, useState} from 'react';
-import {type AccessibilityActionEvent, type GestureResponderEvent, View} from 'react-native';
+import {useSliderProps} from 'hooks/useSliderProps';
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 
 const THUMB_SIZE = 16;
 const TRACK_HEIGHT = 6;
-const ACCESSIBILITY_STEP = 0.1;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+const STEP_COUNT = 10;
 
-function clampProgress(progress: number): number {
-  return Math.max(0, Math.min(progress, 1));
+function stepProgress(progress: number, direction: 1 | -1): number {
+  const stepIndex = Math.round(progress * STEP_COUNT) + direction;
+  return Math.max(0, Math.min(stepIndex / STEP_COUNT, 1));
 }
 
 /** The spoken value stays constant during playback, so a screen reader does not repeat it. */
@@ -26,42 +27,22 @@ export function ReplayProgressBar({playback}: {playback: ReplayPlayback}): React
   const styles = useStyles();
   const {progress, seekToProgress, finishSeek} = playback;
   const [trackWidth, setTrackWidth] = useState(1);
-  const trackPageX = useRef(0);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{translateX: progress.get() * trackWidth}],
   }));
-
-  function getTouchProgress({nativeEvent}: GestureResponderEvent): number {
-    return clampProgress((nativeEvent.pageX - trackPageX.current) / trackWidth);
-  }
-
-  function startDrag(event: GestureResponderEvent): void {
-    // On Android, `locationX` refers to another view once the finger leaves this one.
-    trackPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX + THUMB_SIZE / 2;
-    seekToProgress(getTouchProgress(event));
-  }
-
-  function adjustProgress({nativeEvent}: AccessibilityActionEvent): void {
-    const stepCount = Math.round(progress.get() / ACCESSIBILITY_STEP);
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    finishSeek(clampProgress((stepCount + direction) * ACCESSIBILITY_STEP));
-  }
-
+  const {sliderProps} = useSliderProps({
+    trackInset: THUMB_SIZE / 2,
+    trackWidth,
+    onDrag: seekToProgress,
+    onDragEnd: finishSeek,
+    onStep: direction => finishSeek(stepProgress(progress.get(), direction)),
+  });
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
+      {...sliderProps}
       aria-label="Replay progress"
       aria-valuetext={formatProgress(playback)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={adjustProgress}
       onLayout={event => setTrackWidth(event.nativeEvent.layout.width - THUMB_SIZE)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startDrag}
-      onResponderMove={event => seekToProgress(getTouchProgress(event))}
-      onResponderRelease={event => finishSeek(getTouchProgress(event))}
-      onResponderTerminate={() => finishSeek(progress.get())}
       style={styles.target}>
       <View style={styles.track}>
         <Animated.View style={[styles.fill, offsetStyle]} />

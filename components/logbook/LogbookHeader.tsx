@@ -3,7 +3,7 @@ import {StatRow} from 'components/content/StatRow';
 import {TabTitleBar} from 'components/core/TabTitleBar';
 import {GLOBE_COLORS} from 'components/globe/globeColors';
 import {LogbookGlobe} from 'components/globe/LogbookGlobe';
-import {LogbookInvitation} from 'components/logbook/LogbookInvitation';
+import {LogbookEmptyState} from 'components/logbook/LogbookEmptyState';
 import {useUnits} from 'hooks/useUnits';
 import {memo, type ReactNode, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -19,11 +19,11 @@ import {formatTotals} from 'utils/logbook/logbookText';
 const TITLE_HEIGHT = 72;
 /** The height of the globe, as a share of the window's. */
 const GLOBE_HEIGHT_SHARE = 0.29;
-/** The height that an empty logbook leaves for its invitation and the tab bar. */
-const INVITATION_HEIGHT = 330;
+/** The height reserved for the empty state and the tab bar. */
+const EMPTY_STATE_HEIGHT = 330;
 const CARD_OVERLAP = 36;
 
-/** The title, the globe, and a card with the totals or, without flights, an invitation. */
+/** The title, the globe, and a card with the totals or, without flights, the empty state. */
 export const LogbookHeader = memo(function LogbookHeader({
   flights,
 }: {
@@ -34,8 +34,8 @@ export const LogbookHeader = memo(function LogbookHeader({
   const horizonY = useSafeAreaInsets().top + TITLE_HEIGHT;
   const fontScale = useFontScale();
   const isEmpty = flights.length === 0;
-  const invitationY = isEmpty ? height - INVITATION_HEIGHT * fontScale : 0;
-  const bottomY = Math.round(Math.max(horizonY + height * GLOBE_HEIGHT_SHARE, invitationY));
+  const emptyStateY = isEmpty ? height - EMPTY_STATE_HEIGHT * fontScale : 0;
+  const bottomY = Math.round(Math.max(horizonY + height * GLOBE_HEIGHT_SHARE, emptyStateY));
   const layout = useMemo(
     () => ({canvas: {width, height: bottomY + CARD_OVERLAP}, horizonY, bottomY}),
     [width, horizonY, bottomY],
@@ -50,7 +50,7 @@ export const LogbookHeader = memo(function LogbookHeader({
       </View>
       <SectionCard style={styles.card}>
         {isEmpty ? (
-          <LogbookInvitation />
+          <LogbookEmptyState />
         ) : (
           <StatRow stats={formatTotals(computeTotals(flights, units), units)} align="center" />
         )}

@@ -31,7 +31,7 @@ export function LogbookList({flights, notice}: LogbookListProps): ReactNode {
   const [expandedFlightId, setExpandedFlightId] = useState<string | null>(null);
   return (
     <>
-      <View style={[styles.darkBand, styles.overscrollBand]} />
+      <View style={[styles.darkBackdrop, styles.overscrollBackdrop]} />
       <SectionList
         sections={years}
         stickySectionHeadersEnabled={false}
@@ -70,14 +70,20 @@ export function LogbookList({flights, notice}: LogbookListProps): ReactNode {
         )}
       />
       {/* Keeps the light status bar legible after the globe has scrolled away. */}
-      <View style={[styles.darkBand, {height: insets.top}]} />
+      <View style={[styles.darkBackdrop, {height: insets.top}]} />
     </>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
-  darkBand: {position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: GLOBE_COLORS.space},
-  overscrollBand: {height: '50%'},
+  darkBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: GLOBE_COLORS.space,
+  },
+  overscrollBackdrop: {height: '50%'},
   content: {flexGrow: 1, paddingBottom: 4, backgroundColor: theme.background},
   notice: {gap: CARD_GAP, paddingTop: CARD_GAP, paddingHorizontal: PAGE_PADDING},
   year: {paddingHorizontal: PAGE_PADDING, paddingBottom: 10},

@@ -1,12 +1,12 @@
+import {GradientEllipse} from 'components/map/GradientEllipse';
 import {useMapPalette} from 'components/map/mapPalette';
-import {SoftSpot} from 'components/map/SoftSpot';
 import type {ReactNode} from 'react';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
 import type {Forecast} from 'types/generated/api';
 import {isBumpy} from 'utils/forecast/forecastPeriods';
-import {buildCurvePath} from 'utils/geometry/drawingCurves';
 import type {Point} from 'utils/geometry/outline';
+import {formatCurvePath} from 'utils/geometry/svgPath';
 
 // Centers and radii, as shares of the drawing's width and height.
 const SEAS = [
@@ -40,9 +40,9 @@ export function BlurredMapDrawing({forecast, width, height}: BlurredMapDrawingPr
     return [width * (0.12 + 0.76 * share), height * (0.64 - share * (1 - share)) + offsetY];
   }
 
-  function drawSpots(spots: typeof SEAS, color: string, opacity: number): ReactNode {
-    return spots.map(({x, y, radiusX, radiusY}) => (
-      <SoftSpot
+  function renderEllipses(ellipses: typeof SEAS, color: string, opacity: number): ReactNode {
+    return ellipses.map(({x, y, radiusX, radiusY}) => (
+      <GradientEllipse
         key={x}
         center={[x * width, y * height]}
         radii={[radiusX * width, radiusY * height]}
@@ -52,12 +52,12 @@ export function BlurredMapDrawing({forecast, width, height}: BlurredMapDrawingPr
     ));
   }
 
-  const arcPath = buildCurvePath(ARC_SHARES.map(share => locateOnArc(share)));
+  const arcPath = formatCurvePath(ARC_SHARES.map(share => locateOnArc(share)));
   return (
     <Svg width={width} height={height}>
       <Rect width={width} height={height} fill={palette.land} />
-      {drawSpots(SEAS, tones.light.fill, 0.3)}
-      {drawSpots(CLOUDS, 'white', isDark ? 0.16 : 0.9)}
+      {renderEllipses(SEAS, tones.light.fill, 0.3)}
+      {renderEllipses(CLOUDS, 'white', isDark ? 0.16 : 0.9)}
       <G
         fill="none"
         stroke={tones.smooth.fill}
@@ -69,7 +69,7 @@ export function BlurredMapDrawing({forecast, width, height}: BlurredMapDrawingPr
         ))}
       </G>
       {forecast.segments.filter(isBumpy).map(({fromKm, toKm, intensity}, index) => (
-        <SoftSpot
+        <GradientEllipse
           key={index}
           center={locateOnArc((fromKm + toKm) / 2 / distanceKm)}
           radii={[22 + ((toKm - fromKm) / distanceKm) * (width / 2), 40]}
@@ -78,7 +78,7 @@ export function BlurredMapDrawing({forecast, width, height}: BlurredMapDrawingPr
         />
       ))}
       {forecast.storms?.slice(0, MAX_STORM_COUNT).map(({alongTrackKm, routeSide}, index) => (
-        <SoftSpot
+        <GradientEllipse
           key={index}
           center={locateOnArc(alongTrackKm / distanceKm, routeSide === 'left' ? -26 : 26)}
           radii={[24, 24]}
@@ -87,7 +87,7 @@ export function BlurredMapDrawing({forecast, width, height}: BlurredMapDrawingPr
         />
       ))}
       {[0, 0.48, 1].map(share => (
-        <SoftSpot
+        <GradientEllipse
           key={share}
           center={locateOnArc(share)}
           radii={[18, 18]}

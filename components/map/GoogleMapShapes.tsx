@@ -1,6 +1,11 @@
-import {getAreaStroke, LINE_WIDTHS, useMapPalette} from 'components/map/mapPalette';
+import {
+  getAreaStroke,
+  LINE_WIDTHS,
+  type MapPalette,
+  useMapPalette,
+} from 'components/map/mapPalette';
 import {Fragment, type ReactNode} from 'react';
-import {Polygon, Polyline} from 'react-native-maps';
+import {type MapPolygonProps, Polygon, Polyline} from 'react-native-maps';
 import type {RouteMapProps} from 'services/routeMap';
 import {useTheme} from 'theme/useTheme';
 import type {Point} from 'utils/geometry/outline';
@@ -12,9 +17,9 @@ import {
   type Coordinate,
   limitWeatherShapes,
 } from 'utils/map/googleGeometry';
-import {MAX_PIN_COUNT} from 'utils/map/mapRoute';
-import {AREA_KINDS} from 'utils/map/mapWeather';
+import {AREA_KINDS, type AreaKind} from 'utils/map/mapWeather';
 import {memoizeByIdentity} from 'utils/map/memoize';
+import {MAX_PIN_COUNT} from 'utils/map/stormPins';
 
 const MAX_OVERLAY_COUNT = 200;
 /** The pins, the aircraft, two airports, the route's halo and base, and the coverage line. */
@@ -27,6 +32,15 @@ export const Z_INDICES = {airport: 1, stormPin: 2, aircraft: 3, area: 10, wind: 
 const getRingConverter = memoizeByIdentity((frame: RouteFrame) =>
   memoizeByIdentity((ring: Point[]) => ring.map(point => convertToCoordinate(frame, point))),
 );
+
+/** Google's polygons cannot be dashed on iOS, so a dotted contour becomes a thinner solid one. */
+function getStrokeProps(
+  palette: MapPalette,
+  kind: AreaKind,
+): Pick<MapPolygonProps, 'strokeColor' | 'strokeWidth'> {
+  const {color, width, dashLengths} = getAreaStroke(palette, kind);
+  return {strokeColor: color, strokeWidth: dashLengths ? width / 2 : width};
+}
 
 function RouteLines({route}: Pick<RouteMapProps, 'route'>): ReactNode {
   const {tones} = useTheme();
@@ -88,8 +102,7 @@ export function GoogleMapShapes({
             coordinates={convertRing(outline)}
             holes={holes.map(convertRing)}
             fillColor={palette[kind]}
-            strokeColor={getAreaStroke(palette, kind).color}
-            strokeWidth={getAreaStroke(palette, kind).width}
+            {...getStrokeProps(palette, kind)}
             zIndex={Z_INDICES.area + AREA_KINDS.indexOf(kind)}
             tappable={stormIndex !== null}
             onPress={stormIndex === null ? undefined : () => onOpenStorm(stormIndex)}

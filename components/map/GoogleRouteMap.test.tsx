@@ -9,9 +9,10 @@ import {createEdrCodes, createRouteMap} from 'test/factories/routeMaps';
 import {DARK_THEME, LIGHT_THEME} from 'theme/colors';
 import {FixedTheme} from 'theme/useTheme';
 import {createRouteFrame} from 'utils/geometry/routeFrame';
-import {buildMapRoute, layOutStormPins} from 'utils/map/mapRoute';
+import {buildMapRoute} from 'utils/map/mapRoute';
 import {createViewport} from 'utils/map/mapViewport';
 import {buildMapWeather} from 'utils/map/mapWeather';
+import {layOutStormPins} from 'utils/map/stormPins';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // On iOS, the library asks at import whether the build has Google's view manager.
@@ -67,8 +68,8 @@ function listOverlays(...types) {
 }
 
 test.each([
-  [LIGHT_THEME, '#E6EAED'],
-  [DARK_THEME, '#1B2A44'],
+  [LIGHT_THEME, '#E4E8E9'],
+  [DARK_THEME, '#222C3D'],
 ])('the map is Google’s, muted for theme %#', async (theme, color) => {
   await renderMap({}, theme);
 

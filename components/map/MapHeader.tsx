@@ -19,24 +19,24 @@ const MIN_WIDTH_FOR_ICONS = 375;
 
 interface LayerChipProps {
   layer: MapLayer;
-  isOn: boolean;
+  isChecked: boolean;
   onPress: () => void;
 }
 
-function LayerChip({layer, isOn, onPress}: LayerChipProps): ReactNode {
+function LayerChip({layer, isChecked, onPress}: LayerChipProps): ReactNode {
   const styles = useStyles();
   const hasIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICONS;
-  const color = isOn ? 'onFill' : 'secondary';
+  const color = isChecked ? 'onFill' : 'secondary';
   const label = capitalizeText(layer);
   return (
     <PressableArea
       role="checkbox"
       aria-label={label}
-      aria-checked={isOn}
+      aria-checked={isChecked}
       onPress={onPress}
       style={styles.chipTarget}>
-      <View style={[styles.chip, isOn && styles.selectedChip]}>
-        {hasIcon && <Icon name={isOn ? 'checkmark' : 'add'} size={14} color={color} />}
+      <View style={[styles.chip, isChecked && styles.selectedChip]}>
+        {hasIcon && <Icon name={isChecked ? 'checkmark' : 'add'} size={14} color={color} />}
         <AppText variant="detailStrong" color={color} maxScale={BAR_MAX_FONT_SCALE}>
           {label}
         </AppText>
@@ -87,7 +87,7 @@ export function MapHeader({layers, onChangeLayers, onReturnToNow}: MapHeaderProp
           <LayerChip
             key={layer}
             layer={layer}
-            isOn={layers.includes(layer)}
+            isChecked={layers.includes(layer)}
             onPress={() => toggleLayer(layer)}
           />
         ))}

@@ -2,8 +2,10 @@ import {DisclaimerFooter} from 'components/content/DisclaimerFooter';
 import {StatRow} from 'components/content/StatRow';
 import {Separator} from 'components/core/Separator';
 import {IntensityBadge} from 'components/forecast/IntensityBadge';
+import {MapLegend} from 'components/map/MapLegend';
 import {MapScrubber, TRACK_INSET} from 'components/map/MapScrubber';
 import {AppText} from 'components/text/AppText';
+import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useUnits';
 import {memo, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -11,16 +13,18 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BAR_MAX_FONT_SCALE} from 'theme/typography';
 import {useIsLargeText} from 'theme/useFontScale';
 import type {FlightSummary, Forecast} from 'types/generated/api';
+import {describeModelRun} from 'utils/forecast/forecastText';
 import type {MapRoute} from 'utils/map/mapRoute';
 import {
   describeClouds,
   describeMoment,
   describeStormAhead,
   describeWind,
+  formatSpokenMoment,
   type MomentText,
-  speakMoment,
 } from 'utils/map/mapText';
 import type {MapMoment, MapTimeline} from 'utils/map/mapTimeline';
+import {joinWithDots} from 'utils/text';
 import {formatAirportTime} from 'utils/time';
 
 const MIN_BOTTOM_PADDING = 12;
@@ -82,7 +86,16 @@ function GateTimes({flight, route}: {flight: FlightSummary; route: MapRoute}): R
   );
 }
 
+function PanelFooter({forecast}: {forecast: Forecast}): ReactNode {
+  const modelRun = describeModelRun(forecast.modelRunAt, useNow());
+  return (
+    <DisclaimerFooter notes={[joinWithDots(forecast.isSampleData && 'Sample data', modelRun)]} />
+  );
+}
+
 const MemoizedGateTimes = memo(GateTimes);
+const MemoizedMapLegend = memo(MapLegend);
+const MemoizedPanelFooter = memo(PanelFooter);
 
 interface MapPanelProps {
   flight: FlightSummary;
@@ -110,11 +123,14 @@ export function MapPanel({
       <MapScrubber
         timeline={timeline}
         minute={moment.minute}
-        spokenValue={speakMoment(moment, text)}
+        spokenValue={formatSpokenMoment(moment, text)}
         onChange={onChangeMinute}
       />
       <View style={styles.details}>
-        <MemoizedGateTimes flight={flight} route={route} />
+        <View style={styles.captions}>
+          <MemoizedGateTimes flight={flight} route={route} />
+          <MemoizedMapLegend />
+        </View>
         <Separator />
         <StatRow
           stats={[
@@ -123,7 +139,7 @@ export function MapPanel({
             describeStormAhead(forecast, moment.minute),
           ]}
         />
-        <DisclaimerFooter notes={forecast.isSampleData ? ['Sample data'] : []} />
+        <MemoizedPanelFooter forecast={forecast} />
       </View>
     </ScrollView>
   );
@@ -131,7 +147,8 @@ export function MapPanel({
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: TRACK_INSET, paddingTop: 18},
-  details: {paddingHorizontal: TRACK_INSET, gap: 12},
+  details: {paddingHorizontal: TRACK_INSET, gap: 10},
+  captions: {gap: 4},
   row: {flexDirection: 'row', alignItems: 'center'},
   spread: {justifyContent: 'space-between', gap: 8},
   shrinking: {flexShrink: 1},

@@ -1,25 +1,19 @@
 import {PlaneShape} from 'components/core/PlaneShape';
 import {IntensityStrip} from 'components/forecast/IntensityStrip';
-import {useBackSwipeLock} from 'hooks/useBackSwipeLock';
-import {memo, type ReactNode, useRef, useState} from 'react';
-import {
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {useSliderProps} from 'hooks/useSliderProps';
+import {memo, type ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {LIGHT_THEME} from 'theme/colors';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 import {countMinutes} from 'utils/forecast/forecastPeriods';
-import {clampMinute, findAdjacentStop, type MapTimeline} from 'utils/map/mapTimeline';
+import {clampMinute, findAdjacentMinute, type MapTimeline} from 'utils/map/mapTimeline';
 
 const THUMB_SIZE = 30;
 const THUMB_PLANE_SIZE = 16;
 /** The touch target spans the screen, so that the whole thumb can be touched at both ends. */
 export const TRACK_INSET = 20;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 function Track({timeline}: {timeline: MapTimeline}): ReactNode {
   const styles = useStyles();
@@ -62,44 +56,20 @@ export function MapScrubber({
   onChange,
 }: MapScrubberProps): ReactNode {
   const styles = useStyles();
-  const {width} = useWindowDimensions();
-  const [isDragging, setIsDragging] = useState(false);
-  const trackPageXRef = useRef(0);
-  const pointsPerMinute = (width - 2 * TRACK_INSET) / countMinutes(timeline);
-  const translateX = (minute - timeline.startMin) * pointsPerMinute;
-  useBackSwipeLock(isDragging);
-
-  function moveThumb({nativeEvent}: GestureResponderEvent): void {
-    const trackX = nativeEvent.pageX - trackPageXRef.current;
-    onChange(clampMinute(timeline, timeline.startMin + trackX / pointsPerMinute));
-  }
-
-  /** Returning true keeps Android's scroll view from taking the touch. */
-  function startDrag(event: GestureResponderEvent): boolean {
-    trackPageXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX + TRACK_INSET;
-    setIsDragging(true);
-    moveThumb(event);
-    return true;
-  }
-
-  function stepThumb({nativeEvent}: AccessibilityActionEvent): void {
-    onChange(findAdjacentStop(timeline, minute, nativeEvent.actionName === 'increment' ? 1 : -1));
-  }
-
+  const trackWidth = useWindowDimensions().width - 2 * TRACK_INSET;
+  const blockMinutes = countMinutes(timeline);
+  const translateX = ((minute - timeline.startMin) / blockMinutes) * trackWidth;
+  const {sliderProps, isDragging} = useSliderProps({
+    trackInset: TRACK_INSET,
+    trackWidth,
+    onDrag: share => onChange(clampMinute(timeline, timeline.startMin + share * blockMinutes)),
+    onStep: direction => onChange(findAdjacentMinute(timeline, minute, direction)),
+  });
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
+      {...sliderProps}
       aria-label="Time in the flight"
       aria-valuetext={spokenValue}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={stepThumb}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startDrag}
-      onResponderMove={moveThumb}
-      onResponderRelease={() => setIsDragging(false)}
-      onResponderTerminate={() => setIsDragging(false)}
       style={styles.target}>
       <MemoizedTrack timeline={timeline} />
       <View style={[styles.thumb, {transform: [{translateX}, {scale: isDragging ? 1.2 : 1}]}]}>

@@ -28,7 +28,7 @@ export function LockedMapCard({forecast, height}: {forecast: Forecast; height: n
   const width = useCardContentWidth();
   return (
     <LockedFeatureCard title={MAP_TITLE} text={MAP_BENEFIT_TEXT}>
-      <View accessible role="img" aria-label="Blurred route map" style={styles.picture}>
+      <View accessible role="img" aria-label="Blurred route map" style={styles.image}>
         <BlurredMapDrawing forecast={forecast} width={width} height={height} />
       </View>
     </LockedFeatureCard>
@@ -46,14 +46,14 @@ function UnlockedMapCard({flight, forecast}: RouteMapCardProps): ReactNode {
       <SectionCard>
         <View style={styles.titleRow}>
           <View style={styles.title}>
-            <AppText variant="bodyStrong">{MAP_TITLE}</AppText>
+            <AppText variant="heading">{MAP_TITLE}</AppText>
             <AppText variant="detail" color="secondary">
               Bumps, storms, clouds and winds
             </AppText>
           </View>
           <Icon name="chevron-forward" size={18} color="secondary" />
         </View>
-        <View style={styles.picture}>
+        <View style={styles.image}>
           <RouteMapPreview
             flight={flight}
             forecast={forecast}
@@ -80,7 +80,7 @@ export function RouteMapCard(props: RouteMapCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: {borderRadius: TILE_RADIUS, overflow: 'hidden'},
+  image: {borderRadius: TILE_RADIUS, overflow: 'hidden'},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
   title: {flex: 1},
 });

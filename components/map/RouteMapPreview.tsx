@@ -1,8 +1,8 @@
+import {GradientEllipse} from 'components/map/GradientEllipse';
 import {LandDrawing} from 'components/map/LandDrawing';
 import {AIRPORT_MARKER_SIZE, AirportMarker, getMarkerPosition} from 'components/map/MapMarkers';
 import {LINE_WIDTHS, useMapPalette} from 'components/map/mapPalette';
 import {RouteDrawing} from 'components/map/RouteDrawing';
-import {SoftSpot} from 'components/map/SoftSpot';
 import {useMapRoute} from 'hooks/useMapRoute';
 import {type ReactNode, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
@@ -45,7 +45,7 @@ export function RouteMapPreview({
       <Svg width={width} height={height}>
         {landPaths && <LandDrawing paths={landPaths} scale={1} />}
         {route.segments.filter(isBumpy).map(({fromKm, toKm, intensity}, index) => (
-          <SoftSpot
+          <GradientEllipse
             key={index}
             center={scene.projectPoint([(fromKm + toKm) / 2, 0])}
             radii={[BUMP_RADIUS, BUMP_RADIUS]}

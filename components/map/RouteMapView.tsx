@@ -1,5 +1,4 @@
 import {MapHeader} from 'components/map/MapHeader';
-import {MapLegend} from 'components/map/MapLegend';
 import {MapNotice} from 'components/map/MapNotice';
 import {MapPanel} from 'components/map/MapPanel';
 import {SvgRouteMap} from 'components/map/SvgRouteMap';
@@ -7,6 +6,7 @@ import {useMapMinute} from 'hooks/useMapMinute';
 import {useMapRoute} from 'hooks/useMapRoute';
 import {PANEL_RADIUS, useMapViewport} from 'hooks/useMapViewport';
 import {useMapWeather} from 'hooks/useMapWeather';
+import {useNow} from 'hooks/useNow';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useRuntime} from 'hooks/useRuntime';
 import {useUnits} from 'hooks/useUnits';
@@ -14,19 +14,30 @@ import {memo, type ReactNode, useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles} from 'theme/useTheme';
 import type {FlightSummary, Forecast, RouteMap} from 'types/generated/api';
-import {layOutStormPins} from 'utils/map/mapRoute';
 import {describeMissingWeather} from 'utils/map/mapText';
 import {buildMapTimeline, getMapMoment} from 'utils/map/mapTimeline';
 import {adaptMapToForecast, getMapVersion, MAP_LAYERS, type MapLayer} from 'utils/map/mapWeather';
+import {layOutStormPins} from 'utils/map/stormPins';
+import {formatDeviceTime} from 'utils/time';
 
 const MemoizedMapHeader = memo(MapHeader);
-const MemoizedMapLegend = memo(MapLegend);
 
-interface RouteMapViewProps {
+function OfflineNotice({refreshedAtMs}: {refreshedAtMs: number}): ReactNode {
+  const savedTime = formatDeviceTime(refreshedAtMs, useNow());
+  return (
+    <MapNotice
+      icon="cloud-offline-outline"
+      text={`You're offline · showing your saved map from ${savedTime}`}
+    />
+  );
+}
+
+export interface RouteMapViewProps {
   flight: FlightSummary;
   forecast: Forecast;
   savedMap: RouteMap;
   isOffline: boolean;
+  refreshedAtMs: number;
 }
 
 export function RouteMapView({
@@ -34,6 +45,7 @@ export function RouteMapView({
   forecast,
   savedMap,
   isOffline,
+  refreshedAtMs,
 }: RouteMapViewProps): ReactNode {
   const styles = useStyles();
   const navigation = useRootNavigation();
@@ -76,15 +88,12 @@ export function RouteMapView({
         <MemoizedMapHeader layers={layers} onChangeLayers={setLayers} onReturnToNow={returnToNow} />
       </View>
       <View aria-live="polite" style={styles.notices}>
-        {isOffline && (
-          <MapNotice icon="cloud-offline-outline" text="You're offline · showing your saved map" />
-        )}
+        {isOffline && <OfflineNotice refreshedAtMs={refreshedAtMs} />}
         {getMapVersion(map) !== route.id && (
           <MapNotice icon="time-outline" text="These layers are from an earlier forecast." />
         )}
         {missingText !== null && <MapNotice icon="help-circle-outline" text={missingText} />}
       </View>
-      <MemoizedMapLegend />
       <View onLayout={measurePanel} style={[styles.panel, {minHeight: panelHeight}]}>
         <MapPanel
           flight={flight}

@@ -7,7 +7,7 @@ import Svg, {G} from 'react-native-svg';
 import type {RouteMapProps} from 'services/routeMap';
 import {translatePoint} from 'utils/geometry/outline';
 import {projectRouteLand} from 'utils/map/mapLand';
-import {computeSteadyAngleDeg} from 'utils/map/mapRoute';
+import {interpolateScreenAngleDeg} from 'utils/map/mapRoute';
 import {createScreenProjection} from 'utils/map/mapViewport';
 
 const REDRAW_STEP_POINTS = 48;
@@ -33,7 +33,7 @@ function CanvasDrawing({viewport, route, weather, cameraAlongKm}: SvgMapCanvasPr
   const {frame} = route;
   const landMarginKm = weather.coverage.halfCrossKm * LAND_MARGIN_SCALE;
   const landPaths = useMemo(() => projectRouteLand(frame, landMarginKm), [frame, landMarginKm]);
-  const angleDeg = computeSteadyAngleDeg(frame, cameraAlongKm);
+  const angleDeg = interpolateScreenAngleDeg(frame, cameraAlongKm);
   const [x, y] = createScreenProjection(viewport, angleDeg, cameraAlongKm).projectPoint([0, 0]);
   const translation = `translate(${x + MARGIN_POINTS} ${y + MARGIN_POINTS})`;
   return (
@@ -54,11 +54,11 @@ export function SvgMapCanvas(props: SvgMapCanvasProps): ReactNode {
   const {viewport, route, cameraAlongKm} = props;
   const stepKm = REDRAW_STEP_POINTS / viewport.pointsPerKm;
   const drawnAlongKm = Math.round(cameraAlongKm / stepKm) * stepKm;
-  const angleDeg = computeSteadyAngleDeg(route.frame, cameraAlongKm);
+  const angleDeg = interpolateScreenAngleDeg(route.frame, cameraAlongKm);
   const {projectPoint} = createScreenProjection(viewport, angleDeg, cameraAlongKm);
   const center = projectPoint([cameraAlongKm, 0]);
   const [translateX, translateY] = translatePoint(projectPoint([drawnAlongKm, 0]), center, -1);
-  const rotate = `${(angleDeg - computeSteadyAngleDeg(route.frame, drawnAlongKm)).toFixed(3)}deg`;
+  const rotate = `${(angleDeg - interpolateScreenAngleDeg(route.frame, drawnAlongKm)).toFixed(3)}deg`;
   const transformOrigin = [center[0] + MARGIN_POINTS, center[1] + MARGIN_POINTS, 0];
   return (
     <View

@@ -13,9 +13,9 @@ import {type ReactNode} from 'react';
 import {type GestureResponderEvent, Pressable, StyleSheet, View} from 'react-native';
 import type {RouteMapProps} from 'services/routeMap';
 import {MIN_TOUCH_SIZE} from 'theme/metrics';
-import {computeSteadyAngleDeg, listAirportPoints} from 'utils/map/mapRoute';
+import {interpolateScreenAngleDeg, listAirportPoints} from 'utils/map/mapRoute';
 import {describeMap} from 'utils/map/mapText';
-import {computeCameraAlongKm, createScreenProjection, isInClearArea} from 'utils/map/mapViewport';
+import {computeCameraAlongKm, createScreenProjection, isInVisibleArea} from 'utils/map/mapViewport';
 import {findStormIndexAt} from 'utils/map/mapWeather';
 
 /** The map without tiles. The route is a straight line, and north is up at both airports. */
@@ -30,7 +30,7 @@ export function SvgRouteMap({
   const {water} = useMapPalette();
   const {width, height, pointsPerKm} = viewport;
   const cameraAlongKm = computeCameraAlongKm(viewport, route.frame.lengthKm, aircraftAlongKm);
-  const angleDeg = computeSteadyAngleDeg(route.frame, cameraAlongKm);
+  const angleDeg = interpolateScreenAngleDeg(route.frame, cameraAlongKm);
   const {projectPoint, invertPoint} = createScreenProjection(viewport, angleDeg, cameraAlongKm);
 
   function openTouchedStorm({nativeEvent}: GestureResponderEvent): void {
@@ -66,7 +66,7 @@ export function SvgRouteMap({
         </View>
       </Pressable>
       {stormPins
-        .filter(({point}) => isInClearArea(viewport, projectPoint(point)))
+        .filter(({point}) => isInVisibleArea(viewport, projectPoint(point)))
         .map(({stormIndex, point, label}) => (
           <PressableArea
             key={stormIndex}

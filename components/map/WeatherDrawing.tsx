@@ -5,8 +5,8 @@ import {formatRingPath, type Point} from 'utils/geometry/outline';
 import {listCoverageCorners, type MapWeather, type WeatherArea} from 'utils/map/mapWeather';
 import {memoizeByIdentity} from 'utils/map/memoize';
 
-/** The gray surround of the coverage, as a multiple of its size. No screen reaches beyond it. */
-const SURROUND_SCALE = 4;
+/** The mask outside the coverage, as a multiple of its size. No screen reaches beyond it. */
+const MASK_SCALE = 4;
 
 const getAreaPath = memoizeByIdentity(({outline, holes}: WeatherArea) =>
   [outline, ...holes].map(formatRingPath).join(''),
@@ -22,20 +22,24 @@ interface WeatherDrawingProps {
 export function WeatherDrawing({weather, pointsPerKm}: WeatherDrawingProps): ReactNode {
   const palette = useMapPalette();
   const {coverage} = weather;
-  const surroundKm = coverage.halfAlongKm * SURROUND_SCALE;
-  const surround = {...coverage, halfAlongKm: surroundKm, halfCrossKm: surroundKm};
+  const maskKm = coverage.halfAlongKm * MASK_SCALE;
+  const mask = {...coverage, halfAlongKm: maskKm, halfCrossKm: maskKm};
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
-      {weather.areas.map((area, index) => (
-        <Path
-          key={index}
-          d={getAreaPath(area)}
-          fill={palette[area.kind]}
-          fillRule="evenodd"
-          stroke={getAreaStroke(palette, area.kind).color}
-          strokeWidth={getAreaStroke(palette, area.kind).width / pointsPerKm}
-        />
-      ))}
+      {weather.areas.map((area, index) => {
+        const {color, width, dashLengths} = getAreaStroke(palette, area.kind);
+        return (
+          <Path
+            key={`${area.kind}${index}`}
+            d={getAreaPath(area)}
+            fill={palette[area.kind]}
+            fillRule="evenodd"
+            stroke={color}
+            strokeWidth={width / pointsPerKm}
+            strokeDasharray={dashLengths?.map(length => length / pointsPerKm)}
+          />
+        );
+      })}
       <Path
         d={getArrowsPath(weather.windArrows)}
         fill="none"
@@ -43,7 +47,7 @@ export function WeatherDrawing({weather, pointsPerKm}: WeatherDrawingProps): Rea
         strokeWidth={LINE_WIDTHS.wind / pointsPerKm}
       />
       <Path
-        d={[surround, coverage].map(listCoverageCorners).map(formatRingPath).join('')}
+        d={[mask, coverage].map(listCoverageCorners).map(formatRingPath).join('')}
         fill={palette.unknown}
         fillRule="evenodd"
       />

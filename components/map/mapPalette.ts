@@ -3,34 +3,43 @@ import {useTheme} from 'theme/useTheme';
 import type {AreaKind} from 'utils/map/mapWeather';
 import {memoizeByIdentity} from 'utils/map/memoize';
 
+// Land and water are neutral, because blue water would look like light turbulence.
 const LIGHT_COLORS = {
-  land: '#E6EAED',
-  water: '#C9D8EA',
-  coast: '#B3C4DA',
-  border: '#BFC9D6',
-  graticule: '#12213A0F',
-  label: '#66768E',
+  land: '#E4E8E9',
+  water: '#C5D1DE',
+  coast: '#9FADBC',
+  border: '#B0BAC6',
+  graticule: '#12213A0A',
+  label: '#55657E',
   halo: '#FFFFFF',
-  wind: '#55657E80',
-  cloud: '#FFFFFF38',
+  wind: '#55657E66',
+  cloud: '#FFFFFF30',
   unknown: '#6B768A66',
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
-  land: '#1B2A44',
-  water: '#0B172C',
-  coast: '#2B3E5E',
-  border: '#3A4D6D',
-  graticule: '#EDF2FA0D',
-  label: '#8496B2',
+  land: '#222C3D',
+  water: '#0B1321',
+  coast: '#46556D',
+  border: '#3D4A60',
+  graticule: '#EDF2FA0A',
+  label: '#9FB0C9',
   halo: '#0A1426',
-  wind: '#9FB0C980',
-  cloud: '#DCE7FA0F',
+  wind: '#9FB0C966',
+  cloud: '#EDF2FA09',
   unknown: '#7D879659',
 };
 
 /** Line widths in points, shared by both maps. */
-export const LINE_WIDTHS = {route: 4, routeHalo: 8, stormHalo: 8, contour: 1, wind: 1.3, border: 1};
+export const LINE_WIDTHS = {
+  route: 4,
+  routeHalo: 8,
+  stormHalo: 8,
+  contour: 1.6,
+  wind: 1.2,
+  border: 0.8,
+};
+const CONTOUR_DASH_LENGTHS = [1, 4];
 
 export type MapPalette = typeof LIGHT_COLORS &
   Record<AreaKind | 'stormHalo', string> & {
@@ -39,14 +48,10 @@ export type MapPalette = typeof LIGHT_COLORS &
 
 const getPalette = memoizeByIdentity(({isDark, tones}: Theme): MapPalette => ({
   ...(isDark ? DARK_COLORS : LIGHT_COLORS),
-  light: `${tones.light.fill}47`,
-  moderate: `${tones.moderate.fill}A6`,
-  rough: `${tones.rough.fill}D9`,
-  contours: {
-    light: `${tones.light.fill}B3`,
-    moderate: tones.moderate.fill,
-    rough: tones.rough.fill,
-  },
+  light: `${tones.light.fill}24`,
+  moderate: `${tones.moderate.fill}61`,
+  rough: `${tones.rough.fill}B3`,
+  contours: {light: tones.light.fill, moderate: tones.moderate.fill, rough: tones.rough.fill},
   storm: tones.storm.fill,
   stormHalo: `${tones.storm.fill}4D`,
 }));
@@ -55,8 +60,15 @@ export function useMapPalette(): MapPalette {
   return getPalette(useTheme());
 }
 
-/** Turbulence has a fine contour, which tells light turbulence from water. A storm has a halo. */
-export function getAreaStroke(palette: MapPalette, kind: AreaKind): {color: string; width: number} {
+interface AreaStroke {
+  color: string;
+  width: number;
+  /** Dash and gap lengths in points. */
+  dashLengths?: number[];
+}
+
+/** Turbulence has a dotted contour, unlike any coast. A storm has a halo. */
+export function getAreaStroke(palette: MapPalette, kind: AreaKind): AreaStroke {
   switch (kind) {
     case 'cloud':
     case 'unknown':
@@ -64,6 +76,10 @@ export function getAreaStroke(palette: MapPalette, kind: AreaKind): {color: stri
     case 'storm':
       return {color: palette.stormHalo, width: LINE_WIDTHS.stormHalo};
     default:
-      return {color: palette.contours[kind], width: LINE_WIDTHS.contour};
+      return {
+        color: palette.contours[kind],
+        width: LINE_WIDTHS.contour,
+        dashLengths: CONTOUR_DASH_LENGTHS,
+      };
   }
 }

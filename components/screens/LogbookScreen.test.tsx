@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {createAccount} from 'test/factories/accounts';
 import {BOS, JFK, LHR} from 'test/factories/airports';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
@@ -7,6 +8,8 @@ import {startWithStubApi} from 'test/support/startWithStubApi';
 import {createErrorResponse} from 'test/support/stubApi';
 import {pressButton, pullToRefresh} from 'test/support/userActions';
 
+const ROW_HEIGHT = 400;
+const VIEWPORT = {width: 390, height: 800};
 const FLIGHT = createFlownFlight();
 const OLDER_FLIGHT = createFlownFlight({
   date: '2026-03-06',
@@ -23,6 +26,27 @@ function openLogbook(flights, {routes, ...options} = {}) {
 
 function getRows() {
   return screen.getAllByRole('button', {name: /^Replay /});
+}
+
+/** Reports the layouts and the scroll event that a phone would, with every cell one row high. */
+async function scrollToRow(rowIndex, rowCount) {
+  const list = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  const contentSize = {width: VIEWPORT.width, height: rowCount * ROW_HEIGHT};
+  await fireEventAsync(list, 'layout', {nativeEvent: {layout: VIEWPORT}});
+  await fireEventAsync(list, 'contentSizeChange', contentSize.width, contentSize.height);
+  for (const cell of list.findAll(node => node.props.onCellLayout)) {
+    const layout = {...VIEWPORT, x: 0, y: cell.props.index * ROW_HEIGHT, height: ROW_HEIGHT};
+    await fireEventAsync(
+      cell.find(node => node.props.onLayout),
+      'layout',
+      {nativeEvent: {layout}},
+    );
+  }
+  const contentOffset = {x: 0, y: rowIndex * ROW_HEIGHT};
+  await fireEventAsync.scroll(list, {
+    nativeEvent: {contentOffset, contentSize, layoutMeasurement: VIEWPORT},
+  });
+  await act(async () => jest.advanceTimersByTime(100));
 }
 
 // The list and the tab bar update on timers, which must fire inside `act`.
@@ -145,4 +169,16 @@ test('2,000 flights open offline from the cache, with only the first rows render
   expect(await screen.findByLabelText('2,000 flights')).toBeOnTheScreen();
   expect(screen.getByText(/You're offline · last updated/)).toBeOnTheScreen();
   expect(getRows().length).toBeLessThan(30);
+});
+
+test('scrolling 2,000 flights mounts later rows and unmounts earlier ones', async () => {
+  await openLogbook(createFlightHistory(2000, index => ({number: String(index)})));
+  await screen.findByLabelText('2,000 flights');
+
+  for (let rowIndex = 5; rowIndex <= 40; rowIndex += 5) {
+    await scrollToRow(rowIndex, 2000);
+  }
+
+  expect(screen.getByText(/UA\s40 /)).toBeOnTheScreen();
+  expect(screen.queryByText(/UA\s20 /)).toBeNull();
 });

@@ -4,7 +4,6 @@ import {ScreenFrame} from 'components/core/ScreenFrame';
 import {ScrollPage} from 'components/core/ScrollPage';
 import {TopBar} from 'components/core/TopBar';
 import {FlightReplay} from 'components/globe/FlightReplay';
-import {useBackSwipeLock} from 'hooks/useBackSwipeLock';
 import {useFlightList} from 'hooks/useFlightList';
 import {useIsPro} from 'hooks/useIsPro';
 import type {ReactNode} from 'react';
@@ -16,7 +15,6 @@ export function ReplayScreen({navigation, route}: RootScreenProps<'Replay'>): Re
   const query = useFlightList();
   const isPro = useIsPro();
   const flight = query.data?.flights.find(({id}) => id === route.params.flightId);
-  useBackSwipeLock(false);
 
   const fallback = query.data ? (
     <EmptyState

@@ -1,6 +1,8 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, within} from '@testing-library/react-native';
+import {MapPanel} from 'components/map/MapPanel';
 import {SvgRouteMap} from 'components/map/SvgRouteMap';
 import {Text} from 'react-native';
+import {Path} from 'react-native-svg';
 import {createAccount, createProAccount} from 'test/factories/accounts';
 import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {createForecast, createStorm} from 'test/factories/forecasts';
@@ -9,22 +11,23 @@ import {dragScrubberTo, findScrubber} from 'test/support/mapActions';
 import {startWithStubApi} from 'test/support/startWithStubApi';
 import {createErrorResponse} from 'test/support/stubApi';
 import {pressButton, pressControl} from 'test/support/userActions';
+import {LIGHT_THEME} from 'theme/colors';
 
 const MAP_ROUTE = 'GET /flights/flight-1/map';
 const FORECAST = createForecast({storms: [createStorm()]});
 const IN_FLIGHT_TIME = '2027-07-15T22:43:10Z';
 const STORM_SHARE = 210 / 325;
 
-function openMap({answer = {map: createRouteMap(FORECAST)}, detail = {}, ...options} = {}) {
+function openMap({response = {map: createRouteMap(FORECAST)}, detail = {}, ...options} = {}) {
   return startWithStubApi('flights/flight-1/map', {
     account: createProAccount(),
     details: [createFlightDetail({forecast: FORECAST, ...detail})],
-    routes: {[MAP_ROUTE]: answer},
+    routes: {[MAP_ROUTE]: response},
     ...options,
   });
 }
 
-/** Saves the map, then has the server answer with a changed forecast and no map. */
+/** Saves the map, then makes the server respond with a changed forecast and no map. */
 async function openMapBeforeRebuild(forecastChanges) {
   const {api, device} = await openMap();
   await findScrubber();
@@ -50,6 +53,32 @@ test('the map opens at takeoff before the flight', async () => {
   expect(screen.getByText('JFK 9:05 PM')).toBeVisible();
 });
 
+test('the legend is in the panel, where it cannot cover an airport', async () => {
+  await openMap();
+  await findScrubber();
+
+  const panel = within(screen.UNSAFE_getByType(MapPanel));
+  expect(panel.getByText('Rough', {includeHiddenElements: true})).toBeOnTheScreen();
+});
+
+test('only turbulence has a dotted contour', async () => {
+  await openMap();
+  await findScrubber();
+
+  const paths = within(screen.UNSAFE_getByType(SvgRouteMap)).UNSAFE_getAllByType(Path);
+  const {light, moderate} = LIGHT_THEME.tones;
+  expect(paths.filter(path => path.props.strokeDasharray).map(path => path.props.stroke)).toEqual([
+    light.fill,
+    moderate.fill,
+  ]);
+});
+
+test('the map names its model run', async () => {
+  await openMap();
+
+  expect(await screen.findByText(/^Weather model run /)).toBeVisible();
+});
+
 test('in flight, the map opens at the current position with its conditions', async () => {
   await openMap({time: IN_FLIGHT_TIME});
 
@@ -72,7 +101,7 @@ test('in flight, one button returns from a scrubbed time', async () => {
 
 test.each([
   [-0.1, 'Before takeoff, On the ground at SFO', 0],
-  [0.34, '1 h 36 min in, Over Colorado, 37,000 ft, Moderate', 3],
+  [111 / 325, '1 h 36 min in, Over Colorado, 37,000 ft, Moderate', 3],
   [1.1, 'After landing, On the ground at JFK', 9],
 ])('dragging to %d of the scrubber shows "%s" and its weather', async (share, text, frameIndex) => {
   await openMap();
@@ -135,12 +164,14 @@ test('touching a storm’s cell opens its detail', async () => {
 
 test('a time without data says so', async () => {
   await openMap({
-    answer: {
+    response: {
       map: createRouteMap(FORECAST, {edrCodes: createEdrCodes(() => '!'), areStormsKnown: false}),
     },
   });
 
-  expect(await screen.findByText('No weather or storm data for this time.')).toBeVisible();
+  expect(
+    await screen.findByText('Shaded areas have no forecast, and storms are unknown.'),
+  ).toBeVisible();
 });
 
 test('going offline replaces the online map with the saved one', async () => {
@@ -149,7 +180,9 @@ test('going offline replaces the online map with the saved one', async () => {
 
   await device.setOnline(false);
 
-  expect(screen.getByText("You're offline · showing your saved map")).toBeVisible();
+  expect(
+    screen.getByText(/^You're offline · showing your saved map from 3:4\d\sAM$/),
+  ).toBeVisible();
   expect(screen.getByRole('img', {name: /^Map of the route/})).toBeVisible();
 });
 
@@ -166,12 +199,12 @@ test('the saved map of another route is not shown', async () => {
 });
 
 test('a skeleton shows until the map arrives', async () => {
-  let sendMap;
-  const pendingMap = new Promise(resolve => (sendMap = resolve));
-  await openMap({answer: () => pendingMap});
+  let resolveMap;
+  const pendingMap = new Promise(resolve => (resolveMap = resolve));
+  await openMap({response: () => pendingMap});
   expect(await screen.findByRole('progressbar', {name: 'Loading'})).toBeVisible();
 
-  await act(async () => sendMap({map: createRouteMap(FORECAST)}));
+  await act(async () => resolveMap({map: createRouteMap(FORECAST)}));
 
   expect(await findScrubber()).toBeVisible();
 });
@@ -180,7 +213,7 @@ test.each([
   [404, 'forecastUnavailable', 'No weather to map'],
   [500, 'internalError', 'That didn’t load'],
 ])('Retry recovers from status %d', async (status, code, title) => {
-  const {api} = await openMap({answer: () => createErrorResponse(status, code)});
+  const {api} = await openMap({response: () => createErrorResponse(status, code)});
   await screen.findByText(title);
   api.routes[MAP_ROUTE] = {map: createRouteMap(FORECAST)};
 
@@ -190,7 +223,7 @@ test.each([
 });
 
 test('offline without a saved map says so', async () => {
-  await openMap({answer: () => Promise.reject(new TypeError('Network request failed'))});
+  await openMap({response: () => Promise.reject(new TypeError('Network request failed'))});
 
   expect(await screen.findByRole('heading', {name: "You're offline"})).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {ScrollPage} from 'components/core/ScrollPage';
 import {TopBar} from 'components/core/TopBar';
 import {MapSkeleton} from 'components/map/MapSkeleton';
 import {LockedMapCard} from 'components/map/RouteMapCard';
-import {RouteMapView} from 'components/map/RouteMapView';
+import {RouteMapView, type RouteMapViewProps} from 'components/map/RouteMapView';
 import {explainMissingMap, MAP_TITLE} from 'content/mapText';
 import {useFlightDetail} from 'hooks/useFlightDetail';
 import {useIsOnline} from 'hooks/useIsOnline';
@@ -16,7 +16,7 @@ import {useRouteMap} from 'hooks/useRouteMap';
 import {ConnectionError, hasErrorCode} from 'network/errors';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
-import type {FlightSummary, Forecast} from 'types/generated/api';
+import type {FlightSummary} from 'types/generated/api';
 import {getMappableForecast} from 'utils/map/mapRoute';
 
 const LOCKED_MAP_HEIGHT = 260;
@@ -58,24 +58,14 @@ function MissingMapPage({
   );
 }
 
-interface MapPageProps {
-  flight: FlightSummary;
-  forecast: Forecast;
-  isOffline: boolean;
-}
-
-function MapPage({flight, forecast, isOffline}: MapPageProps): ReactNode {
+function MapPage(props: Omit<RouteMapViewProps, 'savedMap'>): ReactNode {
+  const {flight, forecast} = props;
   const query = useRouteMap(flight.id, forecast);
   // A map's positions are relative to its route, so one saved before a diversion does not fit.
   if (query.data?.distanceKm === forecast.distanceKm) {
     return (
       <ScreenFrame>
-        <RouteMapView
-          flight={flight}
-          forecast={forecast}
-          savedMap={query.data}
-          isOffline={isOffline}
-        />
+        <RouteMapView {...props} savedMap={query.data} />
       </ScreenFrame>
     );
   }
@@ -95,7 +85,7 @@ export function RouteMapScreen({route}: RootScreenProps<'RouteMap'>): ReactNode 
   if (!query.data) {
     return <PendingPage query={query} />;
   }
-  const {flight} = query.data;
+  const {flight, refreshedAtMs} = query.data;
   const forecast = getMappableForecast(query.data);
   if (!forecast) {
     return <MissingMapPage flight={flight} query={query} />;
@@ -107,5 +97,12 @@ export function RouteMapScreen({route}: RootScreenProps<'RouteMap'>): ReactNode 
       </MessagePage>
     );
   }
-  return <MapPage flight={flight} forecast={forecast} isOffline={isOffline} />;
+  return (
+    <MapPage
+      flight={flight}
+      forecast={forecast}
+      isOffline={isOffline}
+      refreshedAtMs={refreshedAtMs}
+    />
+  );
 }

@@ -72,3 +72,19 @@ export function createRouteMap(forecast = createForecast(), frameOverrides = {})
     })),
   };
 }
+
+/** A map with the server's grid sizes, and a rough patch and a cloud every `wavelengthKm`. */
+export function createFullSizeRouteMap(forecast, wavelengthKm) {
+  const edrGrid = {columnCount: 71, rowCount: 61, spacingKm: 50};
+  const cloudGrid = {columnCount: 36, rowCount: 31, spacingKm: 100};
+
+  function createCodes(grid, maxCode) {
+    const computeWave = offset => Math.cos((Math.PI * offset * grid.spacingKm) / wavelengthKm) ** 2;
+    return fillGrid(grid, (column, row) =>
+      Math.floor(maxCode * computeWave(column) * computeWave(row)),
+    ).join('');
+  }
+
+  const codes = {edrCodes: createCodes(edrGrid, 4), cloudCodes: createCodes(cloudGrid, 9)};
+  return {...createRouteMap(forecast, codes), edrGrid, cloudGrid};
+}

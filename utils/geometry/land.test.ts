@@ -1,5 +1,6 @@
 import {geoArea, geoContains} from 'd3-geo';
 import {getRegionalGeography, getWorldGeography} from 'utils/geometry/land';
+import {computeAngleDeg} from 'utils/geometry/sphere';
 
 const MALTA = [14.45, 35.88];
 
@@ -24,8 +25,17 @@ test.each([
   ['Chukotka, east of the antimeridian', [-178, 67.5], true],
   ['the South Pole', [0, -89], true],
   ['the North Sea', [3, 56], false],
-])('a region tells land from sea at %s', (_, position, isLand) => {
+  ['Lake Michigan', [-87, 43.5], false],
+])('a region tells land from water at %s', (_, position, isLand) => {
   expect(geoContains(getRegionalGeography(position, 2).land, position)).toBe(isLand);
+});
+
+test('an inland region has state borders', () => {
+  const fourCorners = [-109.05, 37];
+
+  const positions = getRegionalGeography(fourCorners, 2).borders.coordinates.flat();
+
+  expect(positions.some(position => computeAngleDeg(position, fourCorners) < 0.1)).toBe(true);
 });
 
 test('a small region has few positions', () => {

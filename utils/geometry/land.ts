@@ -1,10 +1,10 @@
-// Bundled land and country borders, as spherical GeoJSON for d3-geo: a ring may cross the
-// antimeridian. scripts/generateGeography.mts writes the data.
+// Bundled land, and country and state borders, as spherical GeoJSON for d3-geo. Large lakes are
+// holes, and a ring may cross the antimeridian. scripts/generateGeography.mts writes the data.
 import regionalData from 'assets/geography/50m.json';
 import worldData from 'assets/geography/110m.json';
 import type {MultiLineString, MultiPolygon} from 'geojson';
 import {decodePolyline, type LonLat} from 'utils/geometry/polyline';
-import {computeAngleDeg} from 'utils/globe/sphere';
+import {computeAngleDeg} from 'utils/geometry/sphere';
 
 /** A bounding circle, and the rings of one polygon or one border as encoded polylines. */
 export interface EncodedShape {
@@ -30,7 +30,7 @@ let worldGeography: Geography | undefined;
 
 /** The whole world at 1:110 million, which suits a view at least 2,500 km wide. */
 export function getWorldGeography(): Geography {
-  worldGeography ??= decodeGeography(worldData, decodePolyline);
+  worldGeography ??= decodeGeography(worldData, shape => shape.lines.map(decodePolyline));
   return worldGeography;
 }
 
@@ -49,18 +49,29 @@ export function getGeographyInRegion(measureAngleDeg: (position: LonLat) => numb
     land: regionalData.land.filter(isShapeInRegion),
     borders: regionalData.borders.filter(isShapeInRegion),
   };
-  return decodeGeography(shapes, text => simplifyDistantRuns(decodePolyline(text), isNearRegion));
+  const isOutlineOrNearHole = (line: LonLat[], lineIndex: number): boolean =>
+    lineIndex === 0 ||
+    line.some((position, index) => isRunEnd(line, index) && isNearRegion(position));
+  return decodeGeography(shapes, ({lines}) =>
+    lines
+      .map(decodePolyline)
+      .filter(isOutlineOrNearHole)
+      .map(line => simplifyDistantRuns(line, isNearRegion)),
+  );
 }
 
 function decodeGeography(
   {land, borders}: EncodedGeography,
-  decodeLine: (text: string) => LonLat[],
+  decodeShape: (shape: EncodedShape) => LonLat[][],
 ): Geography {
-  const decodeShape = (shape: EncodedShape): LonLat[][] => shape.lines.map(decodeLine);
   return {
     land: {type: 'MultiPolygon', coordinates: land.map(decodeShape)},
     borders: {type: 'MultiLineString', coordinates: borders.flatMap(decodeShape)},
   };
+}
+
+function isRunEnd(line: LonLat[], index: number): boolean {
+  return index % RUN_POSITION_COUNT === 0 || index === line.length - 1;
 }
 
 /** Replaces each run of positions whose two ends are distant with one straight segment. */
@@ -68,11 +79,9 @@ function simplifyDistantRuns(line: LonLat[], isNear: (position: LonLat) => boole
   if (line.length < MIN_SIMPLIFIED_POSITION_COUNT) {
     return line;
   }
-  const isRunEnd = (index: number): boolean =>
-    index % RUN_POSITION_COUNT === 0 || index === line.length - 1;
-  const areRunEndsNear = line.filter((_, index) => isRunEnd(index)).map(isNear);
+  const areRunEndsNear = line.filter((_, index) => isRunEnd(line, index)).map(isNear);
   return line.filter((_, index) => {
     const runIndex = Math.floor(index / RUN_POSITION_COUNT);
-    return isRunEnd(index) || areRunEndsNear[runIndex] || areRunEndsNear[runIndex + 1];
+    return isRunEnd(line, index) || areRunEndsNear[runIndex] || areRunEndsNear[runIndex + 1];
   });
 }

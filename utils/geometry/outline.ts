@@ -1,5 +1,5 @@
-// Plane geometry of storm outlines. A hole joins its ring through a zero-width cut, so a ring is
-// filled and never stroked.
+// Plane geometry of points and rings. A storm's hole joins its ring through a zero-width cut.
+import {formatLinePath} from 'utils/geometry/svgPath';
 
 export type Point = readonly [x: number, y: number];
 
@@ -90,5 +90,5 @@ export function computeSignedDistance(ring: readonly Point[], point: Point): num
 
 /** The SVG path data of a closed ring. */
 export function formatRingPath(ring: readonly Point[]): string {
-  return `M${ring.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+  return `${formatLinePath(ring, 1)}Z`;
 }

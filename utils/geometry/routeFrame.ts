@@ -1,8 +1,10 @@
 // A great circle on a spherical Earth, as a coordinate frame whose equator is the route.
 import type {Position} from 'types/generated/api';
+import type {Point} from 'utils/geometry/outline';
+import type {LonLat} from 'utils/geometry/polyline';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Vector = readonly [x: number, y: number, z: number];
 
@@ -33,7 +35,7 @@ function createUnitVector(latRad: number, lonRad: number): Vector {
 }
 
 function convertToVector({lat, lon}: Position): Vector {
-  return createUnitVector(lat * RADIANS_PER_DEGREE, lon * RADIANS_PER_DEGREE);
+  return createUnitVector(lat / DEGREES_PER_RADIAN, lon / DEGREES_PER_RADIAN);
 }
 
 /** `origin` and `destination` must be distinct and not antipodal. */
@@ -68,15 +70,21 @@ export function convertToPosition({axes}: RouteFrame, {alongKm, crossKm}: TrackP
   const y = computeDotProduct(weights, [start[1], forward[1], right[1]]);
   const z = computeDotProduct(weights, [start[2], forward[2], right[2]]);
   return {
-    lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
-    lon: Math.atan2(y, x) / RADIANS_PER_DEGREE,
+    lat: Math.atan2(z, Math.hypot(x, y)) * DEGREES_PER_RADIAN,
+    lon: Math.atan2(y, x) * DEGREES_PER_RADIAN,
   };
+}
+
+/** `convertToPosition` for tuples. `point` is the along-track and cross-track kilometers. */
+export function convertToLonLat(frame: RouteFrame, point: Point): LonLat {
+  const {lon, lat} = convertToPosition(frame, {alongKm: point[0], crossKm: point[1]});
+  return [lon, lat];
 }
 
 /** The direction of the route at or abeam `position`, from 0 to 360 clockwise from true north. */
 export function computeCourseDeg({axes}: RouteFrame, {lat, lon}: Position): number {
   const eastward = computeDotProduct(convertToVector({lat: 0, lon: lon + 90}), axes[2]);
   const northward = computeDotProduct(convertToVector({lat: lat + 90, lon}), axes[2]);
-  const rightPoleBearingDeg = Math.atan2(eastward, northward) / RADIANS_PER_DEGREE;
+  const rightPoleBearingDeg = Math.atan2(eastward, northward) * DEGREES_PER_RADIAN;
   return (rightPoleBearingDeg + 270) % 360;
 }

@@ -1,4 +1,4 @@
-import {measureClearance, type Point, type Rectangle} from 'utils/globe/camera';
+import {type CanvasPoint, measureClearance, type Rectangle} from 'utils/globe/camera';
 
 const LABEL_WIDTH = 50;
 const LABEL_HEIGHT = 24;
@@ -14,7 +14,7 @@ const SIDES = [
   [1, 0],
 ] as const;
 
-export interface AirportMarker extends Point {
+export interface AirportMarker extends CanvasPoint {
   code: string;
 }
 
@@ -32,7 +32,7 @@ export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
-function listCandidateBoxes(marker: Point, area: Rectangle): Rectangle[] {
+function listCandidateBoxes(marker: CanvasPoint, area: Rectangle): Rectangle[] {
   const maxX = area.x + area.width - EDGE_MARGIN - LABEL_WIDTH;
   return SIDES.map(([xSign, ySign]) => {
     const x = marker.x + xSign * (LABEL_GAP + LABEL_WIDTH / 2) - LABEL_WIDTH / 2;
@@ -49,7 +49,7 @@ function listCandidateBoxes(marker: Point, area: Rectangle): Rectangle[] {
 /** Positions the labels of one or two airports inside `area`, apart and clear of `arc`. */
 export function layOutAirportLabels(
   markers: AirportMarker[],
-  arc: Point[],
+  arc: CanvasPoint[],
   area: Rectangle,
 ): AirportLabel[] {
   const labels: AirportLabel[] = [];

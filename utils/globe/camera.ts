@@ -5,12 +5,12 @@ import {
   computeBearingDeg,
   DEGREES_PER_RADIAN,
   movePosition,
-} from 'utils/globe/sphere';
+} from 'utils/geometry/sphere';
 
 /** Antipodal airports both lie exactly on the horizon, up to a rounding error. */
 const HORIZON_ANGLE_DEG = 90 + 1e-6;
 
-export interface Point {
+export interface CanvasPoint {
   x: number;
   y: number;
 }
@@ -20,7 +20,7 @@ export interface Size {
   height: number;
 }
 
-export type Rectangle = Point & Size;
+export type Rectangle = CanvasPoint & Size;
 
 export interface GlobeCamera {
   canvas: Size;
@@ -29,7 +29,7 @@ export interface GlobeCamera {
   /** The bearing, at `nadir`, that points up on the canvas. */
   rollDeg: number;
   /** The center of the disc. It lies below the canvas in a close view. */
-  center: Point;
+  center: CanvasPoint;
   radius: number;
 }
 
@@ -61,7 +61,9 @@ export function createProjection({nadir, rollDeg, center, radius}: GlobeCamera):
 }
 
 /** Returns a function that gives the canvas point of a position, or null on the far side. */
-export function createPointProjector(camera: GlobeCamera): (position: LonLat) => Point | null {
+export function createPointProjector(
+  camera: GlobeCamera,
+): (position: LonLat) => CanvasPoint | null {
   const projection = createProjection(camera);
   return function projectPosition(position) {
     // d3 clips paths to the near side, but not single points.
@@ -72,7 +74,7 @@ export function createPointProjector(camera: GlobeCamera): (position: LonLat) =>
 }
 
 /** The distance from `point` to the nearest point of `rectangle`, and 0 inside it. */
-export function measureClearance({x, y, width, height}: Rectangle, point: Point): number {
+export function measureClearance({x, y, width, height}: Rectangle, point: CanvasPoint): number {
   return Math.hypot(
     Math.max(x - point.x, 0, point.x - x - width),
     Math.max(y - point.y, 0, point.y - y - height),

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {BOS, JFK, LAX, LHR, SYD} from 'test/factories/airports';
 import {createAirportAt, createFlownFlight} from 'test/factories/flownFlights';
 import {ANY_POSITION, parsePathPoints} from 'test/support/globe';
+import {movePosition} from 'utils/geometry/sphere';
 import {measureClearance} from 'utils/globe/camera';
 import {buildLogbookScene} from 'utils/globe/logbookScene';
-import {movePosition} from 'utils/globe/sphere';
 
 const LAYOUT = {canvas: {width: 390, height: 400}, horizonY: 119, bottomY: 364};
 

@@ -2,6 +2,7 @@ import {geoCentroid, geoInterpolate, geoPath} from 'd3-geo';
 import type {FlightSummary} from 'types/generated/api';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
 import type {LonLat} from 'utils/geometry/polyline';
+import {computeAngleDeg, getAirportPosition} from 'utils/geometry/sphere';
 import {
   createHorizonCamera,
   createPointProjector,
@@ -10,7 +11,6 @@ import {
   measureClearance,
   type Size,
 } from 'utils/globe/camera';
-import {computeAngleDeg, getAirportPosition} from 'utils/globe/sphere';
 
 const NORTH_ATLANTIC: LonLat = [-45, 38];
 /** Globe radii to try, as shares of the canvas width, from the closest view to the widest. */

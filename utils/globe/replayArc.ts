@@ -1,4 +1,4 @@
-import type {Point} from 'utils/globe/camera';
+import type {CanvasPoint} from 'utils/globe/camera';
 
 const MIN_REPLAY_SECONDS = 10;
 const MAX_REPLAY_SECONDS = 30;
@@ -8,7 +8,7 @@ const GROUND_PLANE_SCALE = 0.62;
 const FULL_SCALE_ARC_EXTENT = 240;
 
 /** The plane at one moment of the replay. */
-export interface ArcFrame extends Point {
+export interface ArcFrame extends CanvasPoint {
   /** Clockwise from pointing right. It never wraps, so neighbors can be interpolated. */
   rotationRad: number;
   scale: number;
@@ -24,8 +24,8 @@ export function getReplayDurationMs(distanceKm: number): number {
 }
 
 /** Precomputes a frame for each of `points`, which are at equal intervals of time. */
-export function buildReplayArc([start, ...points]: [Point, ...Point[]]): ReplayArc {
-  const getDirectionRad = (from: Point, to: Point): number =>
+export function buildReplayArc([start, ...points]: [CanvasPoint, ...CanvasPoint[]]): ReplayArc {
+  const getDirectionRad = (from: CanvasPoint, to: CanvasPoint): number =>
     Math.atan2(to.y - from.y, to.x - from.x);
   const rotationRad = getDirectionRad(start, points[0] ?? start);
   let frame: ArcFrame = {...start, rotationRad, scale: GROUND_PLANE_SCALE, flownLength: 0};

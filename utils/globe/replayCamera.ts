@@ -1,6 +1,6 @@
+import {DEGREES_PER_RADIAN, movePosition} from 'utils/geometry/sphere';
 import {createHorizonCamera, type GlobeCamera, type Rectangle, type Size} from 'utils/globe/camera';
 import type {ReplayRoute} from 'utils/globe/replayRoute';
-import {DEGREES_PER_RADIAN, movePosition} from 'utils/globe/sphere';
 
 /** The length of a route in a close view, as a share of the viewport's shorter side. */
 const ROUTE_SHARE = 0.62;

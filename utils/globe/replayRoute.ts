@@ -6,7 +6,7 @@ import {
   computeBearingDeg,
   getAirportPosition,
   movePosition,
-} from 'utils/globe/sphere';
+} from 'utils/geometry/sphere';
 import {hasReturnedToOrigin} from 'utils/logbook/logbookEntries';
 
 const SEGMENT_COUNT = 96;

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import {BOS, HKG, JFK, LAX, SFO, SYD} from 'test/factories/airports';
 import {createAirportAt, createFlownFlight} from 'test/factories/flownFlights';
 import {ANY_POSITION, measureDistance} from 'test/support/globe';
+import {getAirportPosition, movePosition} from 'utils/geometry/sphere';
 import {areOverlapping} from 'utils/globe/airportLabels';
 import {createPointProjector, measureClearance} from 'utils/globe/camera';
 import {buildReplayRoute} from 'utils/globe/replayRoute';
 import {buildReplayScene, SIDE_VIEW_HEIGHT_SHARE} from 'utils/globe/replayScene';
-import {getAirportPosition, movePosition} from 'utils/globe/sphere';
 
 const KM_PER_DEGREE = 111.19;
 

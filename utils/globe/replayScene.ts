@@ -1,15 +1,21 @@
 import type {FlightSummary} from 'types/generated/api';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
+import {formatLinePath} from 'utils/geometry/svgPath';
 import {
   type AirportLabel,
   type AirportMarker,
   layOutAirportLabels,
 } from 'utils/globe/airportLabels';
-import {createProjection, type GlobeCamera, type Point, type Rectangle} from 'utils/globe/camera';
+import {
+  type CanvasPoint,
+  createProjection,
+  type GlobeCamera,
+  type Rectangle,
+} from 'utils/globe/camera';
 import {buildReplayArc, getArcFrame, type ReplayArc} from 'utils/globe/replayArc';
 import {createReplayCamera, type ReplayLayout} from 'utils/globe/replayCamera';
 import {buildReplayRoute} from 'utils/globe/replayRoute';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
 import {hasReturnedToOrigin} from 'utils/logbook/logbookEntries';
 
 /** The arc's height is exaggerated: a share of the route's length, up to a share of the radius. */
@@ -31,11 +37,11 @@ export interface ReplayScene {
   labels: AirportLabel[];
 }
 
-function formatPath(points: Point[]): string {
-  return `M${points.map(({x, y}) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
+function formatPath(points: CanvasPoint[]): string {
+  return formatLinePath(points.map(({x, y}) => [x, y]));
 }
 
-function measureBounds(points: Point[]): Rectangle {
+function measureBounds(points: CanvasPoint[]): Rectangle {
   const xValues = points.map(point => point.x);
   const yValues = points.map(point => point.y);
   const x = Math.floor(Math.min(...xValues)) - ARC_BOUNDS_MARGIN;
@@ -46,7 +52,11 @@ function measureBounds(points: Point[]): Rectangle {
 }
 
 /** In an orthographic view, altitude moves a point straight away from the center of the disc. */
-function raisePoints(groundPoints: Point[], center: Point, spanDeg: number): Point[] {
+function raisePoints(
+  groundPoints: CanvasPoint[],
+  center: CanvasPoint,
+  spanDeg: number,
+): CanvasPoint[] {
   const spanRadii = spanDeg / DEGREES_PER_RADIAN;
   const heightRadii = Math.min(MAX_ARC_HEIGHT_RADII, spanRadii * ARC_HEIGHT_LENGTH_SHARE);
   return groundPoints.map(({x, y}, index) => {

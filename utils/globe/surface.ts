@@ -1,8 +1,8 @@
 import {geoGraticule, geoInterpolate, geoPath} from 'd3-geo';
 import {type Geography, getGeographyInRegion, getWorldGeography} from 'utils/geometry/land';
 import type {LonLat} from 'utils/geometry/polyline';
+import {computeAngleDeg, DEGREES_PER_RADIAN, movePosition} from 'utils/geometry/sphere';
 import {createProjection, type GlobeCamera} from 'utils/globe/camera';
-import {computeAngleDeg, DEGREES_PER_RADIAN, movePosition} from 'utils/globe/sphere';
 
 /** Globe radii, in points, from which each detail is drawn. */
 const MIN_BORDERS_RADIUS = 400;

@@ -9,8 +9,8 @@ function createGrid(size, getValue) {
 }
 
 function isCovered(areas, point) {
-  const contains = ring => computeSignedDistance(ring, point) > 0;
-  return areas.some(({outline, holes}) => contains(outline) && !holes.some(contains));
+  const containsPoint = ring => computeSignedDistance(ring, point) > 0;
+  return areas.some(({outline, holes}) => containsPoint(outline) && !holes.some(containsPoint));
 }
 
 test('the contour of a cone is a circle, not grid squares', () => {

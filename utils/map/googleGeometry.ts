@@ -1,7 +1,7 @@
 // Adapts the map's geometry to Google Maps: coordinates, zoom and the limit on native overlays.
 import {type Point, translatePoint} from 'utils/geometry/outline';
-import {convertToPosition, convertToTrackPoint, type RouteFrame} from 'utils/geometry/routeFrame';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
+import {convertToLonLat, convertToTrackPoint, type RouteFrame} from 'utils/geometry/routeFrame';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
 import {computeRingArea} from 'utils/map/contours';
 import {type Coverage, listCoverageCorners, type MapWeather} from 'utils/map/mapWeather';
 
@@ -19,8 +19,8 @@ export interface Coordinate {
 }
 
 export function convertToCoordinate(frame: RouteFrame, point: Point): Coordinate {
-  const {lat, lon} = convertToPosition(frame, {alongKm: point[0], crossKm: point[1]});
-  return {latitude: lat, longitude: lon};
+  const [longitude, latitude] = convertToLonLat(frame, point);
+  return {latitude, longitude};
 }
 
 /**

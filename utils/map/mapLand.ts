@@ -1,9 +1,8 @@
 import {geoDistance, geoEquirectangular, geoGraticule10, geoPath, type GeoProjection} from 'd3-geo';
 import {getRegionalGeography, getWorldGeography} from 'utils/geometry/land';
-import type {Point} from 'utils/geometry/outline';
 import type {LonLat} from 'utils/geometry/polyline';
-import {convertToPosition, type RouteFrame} from 'utils/geometry/routeFrame';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
+import {convertToLonLat, type RouteFrame} from 'utils/geometry/routeFrame';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
 import {computeScreenAngleDeg} from 'utils/map/mapRoute';
 
 /** A larger region has too many positions at the finer scale to project on a phone. */
@@ -15,11 +14,6 @@ export interface LandPaths {
   borders: string;
   /** Shows the map's motion over open ocean. */
   graticule?: string;
-}
-
-export function convertToLonLat(frame: RouteFrame, point: Point): LonLat {
-  const {lon, lat} = convertToPosition(frame, {alongKm: point[0], crossKm: point[1]});
-  return [lon, lat];
 }
 
 /** Projects the geography within `radiusDeg` of `center`, at the scale that suits that radius. */

@@ -1,11 +1,12 @@
-// The whole route on a small picture, for the card that opens the map.
+// The whole route on a small image, for the card that opens the map.
 import {geoAzimuthalEquidistant, type GeoProjection} from 'd3-geo';
 import type {RouteSide, StormProximity} from 'types/generated/api';
-import {buildCurvePath, getEndAngleDeg} from 'utils/geometry/drawingCurves';
+import {getEndAngleDeg} from 'utils/geometry/drawingCurves';
 import {computeDistance, type Point} from 'utils/geometry/outline';
-import type {RouteFrame} from 'utils/geometry/routeFrame';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
-import {convertToLonLat, type LandPaths, projectLand} from 'utils/map/mapLand';
+import {convertToLonLat, type RouteFrame} from 'utils/geometry/routeFrame';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
+import {formatCurvePath} from 'utils/geometry/svgPath';
+import {type LandPaths, projectLand} from 'utils/map/mapLand';
 
 const HORIZONTAL_MARGIN_POINTS = 40;
 /** Leaves room for an airport's code above or below its dot. */
@@ -19,7 +20,7 @@ const CLIP_ANGLE_DEG = 150;
 
 export interface PreviewScene {
   projectPoint: (trackPoint: Point) => Point;
-  /** The route's direction on the picture, clockwise from the right. */
+  /** The route's direction on the image, clockwise from the right. */
   getAngleDeg: (alongKm: number) => number;
   /** Beside the route, whose line is wider than a storm's true distance at this scale. */
   locateStorm: (storm: StormProximity) => Point;
@@ -70,7 +71,7 @@ export function createPreviewScene(frame: RouteFrame, width: number, height: num
     locateStorm: ({alongTrackKm, routeSide}) =>
       projectPoint([alongTrackKm, (SIGN_BY_SIDE[routeSide] ?? 0) * stormOffsetKm]),
     formatRoutePath: (fromKm, toKm) =>
-      buildCurvePath(listRoutePoints(fromKm, toKm).map(projectPoint)),
+      formatCurvePath(listRoutePoints(fromKm, toKm).map(projectPoint)),
     projectLandPaths: () =>
       projectLand(projection, convertToLonLat(frame, [frame.lengthKm / 2, 0]), radiusDeg),
   };

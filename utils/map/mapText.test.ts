@@ -13,7 +13,7 @@ function joinStat({value, label}) {
 test.each([
   [141, 'metric', '140 km/h tailwind'],
   [-80, 'imperial', '50 mph headwind'],
-  [-2, 'metric', 'None headwind'],
+  [-2, 'metric', '0 km/h headwind'],
   [null, 'metric', 'Unknown wind'],
 ])('a tailwind of %s km/h in %s units reads "%s"', (tailwindKmh, units, expected) => {
   expect(joinStat(describeWind(tailwindKmh, units))).toBe(expected);
@@ -33,7 +33,7 @@ test.each([
   ['In 90 min next storm', {storms: [createStorm()]}, 105],
   ['Nearby storm', {storms: [createStorm()]}, 202],
   ['Nearby storm', {storms: [createStorm({atMin: 305, endMin: 305})]}, 310],
-  ['None storms ahead', {storms: [createStorm()]}, 203],
+  ['No storms forecast ahead', {storms: [createStorm()]}, 203],
   ['Possible storms ahead', {stormAdvisories: [{endMin: 50}]}, 0],
   ['Unknown storms ahead', {storms: null}, 0],
   ['Unknown storms ahead', {isStormCoveragePartial: true}, 0],
@@ -45,7 +45,7 @@ test.each([
   [[], true, null],
   [[], false, 'Storms are unknown for this time.'],
   [[{kind: 'unknown'}], true, 'Shaded areas have no forecast for this time.'],
-  [[{kind: 'unknown'}], false, 'No weather or storm data for this time.'],
+  [[{kind: 'unknown'}], false, 'Shaded areas have no forecast, and storms are unknown.'],
 ])('areas %j with known storms %s give the notice %s', (areas, areStormsKnown, expected) => {
   expect(describeMissingWeather({areas}, {areStormsKnown})).toBe(expected);
 });

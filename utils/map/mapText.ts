@@ -53,7 +53,7 @@ export function describeMoment(moment: MapMoment, route: MapRoute, forecast: For
 }
 
 /** What a screen reader says for the scrubber's value. */
-export function speakMoment({phase, intensity}: MapMoment, text: MomentText): string {
+export function formatSpokenMoment({phase, intensity}: MapMoment, text: MomentText): string {
   const intensityText = intensity ? INTENSITY_LABELS[intensity] : 'No forecast';
   return [text.title, text.location, text.altitude, phase === 'airborne' && intensityText]
     .filter(Boolean)
@@ -66,7 +66,7 @@ export function describeWind(tailwindKmh: number | null, units: Units): MapStat 
   }
   const speedKmh = Math.round(Math.abs(tailwindKmh) / WIND_STEP_KMH) * WIND_STEP_KMH;
   return {
-    value: speedKmh === 0 ? 'None' : formatSpeed(speedKmh, units),
+    value: formatSpeed(speedKmh, units),
     label: tailwindKmh < 0 ? 'headwind' : 'tailwind',
   };
 }
@@ -101,10 +101,9 @@ export function describeStormAhead(forecast: Forecast, minute: number): MapStat 
   if (stormAdvisories?.some(advisory => advisory.endMin >= airborneMinute)) {
     return {value: 'Possible', label: 'storms ahead'};
   }
-  return {
-    value: storms === null || isStormCoveragePartial ? UNKNOWN_VALUE : 'None',
-    label: 'storms ahead',
-  };
+  return storms === null || isStormCoveragePartial
+    ? {value: UNKNOWN_VALUE, label: 'storms ahead'}
+    : {value: 'No storms', label: 'forecast ahead'};
 }
 
 /** Says what the map does not know at the time of `frame`. Null when nothing is missing. */
@@ -112,7 +111,7 @@ export function describeMissingWeather(weather: MapWeather, frame: MapFrame): st
   if (weather.areas.some(area => area.kind === 'unknown')) {
     return frame.areStormsKnown
       ? 'Shaded areas have no forecast for this time.'
-      : 'No weather or storm data for this time.';
+      : 'Shaded areas have no forecast, and storms are unknown.';
   }
   return frame.areStormsKnown ? null : 'Storms are unknown for this time.';
 }

@@ -1,7 +1,7 @@
 import {createFlight} from 'test/factories/flights';
 import {createForecast, createSegment} from 'test/factories/forecasts';
 import {createRouteMap} from 'test/factories/routeMaps';
-import {buildMapTimeline, findAdjacentStop, getMapMoment} from 'utils/map/mapTimeline';
+import {buildMapTimeline, findAdjacentMinute, getMapMoment} from 'utils/map/mapTimeline';
 
 const MAP = createRouteMap();
 const TIMELINE = buildMapTimeline(createFlight(), createForecast());
@@ -50,6 +50,6 @@ test.each([
 ])(
   'a screen reader steps from minute %d in direction %d to minute %d',
   (minute, direction, expectedMinute) => {
-    expect(findAdjacentStop(TIMELINE, minute, direction)).toBe(expectedMinute);
+    expect(findAdjacentMinute(TIMELINE, minute, direction)).toBe(expectedMinute);
   },
 );

@@ -53,8 +53,12 @@ export function clampMinute({startMin, endMin}: MinuteRange, minute: number): nu
   return Math.max(startMin, Math.min(Math.round(minute), endMin));
 }
 
-/** A screen reader's next stop: one even step away, or sooner where the intensity changes. */
-export function findAdjacentStop(timeline: MapTimeline, minute: number, direction: 1 | -1): number {
+/** One screen reader step from `minute`, or nearer where the intensity changes. */
+export function findAdjacentMinute(
+  timeline: MapTimeline,
+  minute: number,
+  direction: 1 | -1,
+): number {
   const stepMinutes =
     Math.ceil(countMinutes(timeline) / MAX_STEP_COUNT / STEP_UNIT_MINUTES) * STEP_UNIT_MINUTES;
   const minutesToChanges = timeline.bands

@@ -3,7 +3,7 @@ import {
   computeCameraAlongKm,
   createScreenProjection,
   createViewport,
-  isInClearArea,
+  isInVisibleArea,
 } from 'utils/map/mapViewport';
 
 const ANGLES = fc.integer({min: -180, max: 360});
@@ -29,7 +29,7 @@ test('the camera of a long flight follows the aircraft', () => {
   expect(computeCameraAlongKm(buildViewport(50), 12_000, 5000)).toBe(5000);
 });
 
-test('the aircraft is in the clear area at any position, angle and screen size', () => {
+test('the aircraft is in the visible area at any position, angle and screen size', () => {
   const viewports = fc
     .tuple(
       fc.integer({min: 10, max: 50}),
@@ -47,7 +47,7 @@ test('the aircraft is in the clear area at any position, angle and screen size',
         const alongKm = (lengthKm * percent) / 100;
         const cameraAlongKm = computeCameraAlongKm(viewport, lengthKm, alongKm);
         const {projectPoint} = createScreenProjection(viewport, angleDeg, cameraAlongKm);
-        return isInClearArea(viewport, projectPoint([alongKm, 0]));
+        return isInVisibleArea(viewport, projectPoint([alongKm, 0]));
       },
     ),
     {seed: 1},

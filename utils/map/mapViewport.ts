@@ -1,17 +1,17 @@
 // What part of the route is on the screen. Screen lengths are in points.
 import type {MapGrid} from 'types/generated/api';
 import type {Point} from 'utils/geometry/outline';
-import {DEGREES_PER_RADIAN} from 'utils/globe/sphere';
+import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
 
-/** The corners of the clear area reach this share of the way to the edge of the weather. */
+/** The corners of the visible area reach this share of the way to the edge of the weather. */
 const VISIBLE_COVERAGE_SHARE = 0.9;
 const AIRPORT_MARGIN_POINTS = 56;
-const MIN_CLEAR_HEIGHT_POINTS = 140;
+const MIN_VISIBLE_HEIGHT_POINTS = 140;
 
 interface MapLayout {
   width: number;
   height: number;
-  /** The heights that controls cover. The area between them is the clear area. */
+  /** The heights that controls cover. The area between them is the visible area. */
   topInset: number;
   bottomInset: number;
 }
@@ -20,14 +20,14 @@ export interface MapViewport extends MapLayout {
   pointsPerKm: number;
 }
 
-function computeClearHeight({height, topInset, bottomInset}: MapLayout): number {
-  return Math.max(height - topInset - bottomInset, MIN_CLEAR_HEIGHT_POINTS);
+function computeVisibleHeight({height, topInset, bottomInset}: MapLayout): number {
+  return Math.max(height - topInset - bottomInset, MIN_VISIBLE_HEIGHT_POINTS);
 }
 
-/** Chooses the scale at which the weather of `grid` fills the clear area at any route angle. */
+/** Chooses the scale at which the weather of `grid` fills the visible area at any route angle. */
 export function createViewport(layout: MapLayout, grid: MapGrid): MapViewport {
   const visibleDiameterKm = (grid.rowCount - 1) * grid.spacingKm * VISIBLE_COVERAGE_SHARE;
-  const pointsPerKm = Math.hypot(layout.width, computeClearHeight(layout)) / visibleDiameterKm;
+  const pointsPerKm = Math.hypot(layout.width, computeVisibleHeight(layout)) / visibleDiameterKm;
   return {...layout, pointsPerKm};
 }
 
@@ -37,12 +37,13 @@ export function computeCameraAlongKm(
   lengthKm: number,
   aircraftAlongKm: number,
 ): number {
-  const reach = Math.min(viewport.width, computeClearHeight(viewport)) / 2 - AIRPORT_MARGIN_POINTS;
-  const reachKm = Math.min(reach / viewport.pointsPerKm, lengthKm / 2);
-  return Math.max(reachKm, Math.min(aircraftAlongKm, lengthKm - reachKm));
+  const maxOffset =
+    Math.min(viewport.width, computeVisibleHeight(viewport)) / 2 - AIRPORT_MARGIN_POINTS;
+  const offsetKm = Math.min(maxOffset / viewport.pointsPerKm, lengthKm / 2);
+  return Math.max(offsetKm, Math.min(aircraftAlongKm, lengthKm - offsetKm));
 }
 
-export function isInClearArea(layout: MapLayout, [x, y]: Point): boolean {
+export function isInVisibleArea(layout: MapLayout, [x, y]: Point): boolean {
   return (
     x >= 0 && x <= layout.width && y >= layout.topInset && y <= layout.height - layout.bottomInset
   );
@@ -53,7 +54,7 @@ interface ScreenProjection {
   invertPoint: (screenPoint: Point) => Point;
 }
 
-/** Puts `cameraAlongKm` in the middle of the clear area, with the route pointing at `angleDeg`. */
+/** Puts `cameraAlongKm` in the middle of the visible area, with the route pointing at `angleDeg`. */
 export function createScreenProjection(
   {width, height, topInset, bottomInset, pointsPerKm}: MapViewport,
   angleDeg: number,

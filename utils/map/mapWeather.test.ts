@@ -7,7 +7,6 @@ import {
   findStormIndexAt,
   selectLayers,
 } from 'utils/map/mapWeather';
-import {buildWindArrows} from 'utils/map/windArrows';
 
 const FORECAST = createForecast({storms: [createStorm()]});
 
@@ -48,21 +47,6 @@ test('an unknown area is drawn even with every layer off', () => {
   const edrCodes = createEdrCodes(column => (column > 0 ? '!' : 0));
 
   expect(listKinds(selectLayers(buildWeather({edrCodes}), []))).toEqual(['unknown']);
-});
-
-test('arrows point downwind and grow with speed, and calm or unknown wind has none', () => {
-  const frame = {centerAlongKm: 0, alongWindMs: [0, -60, 1, null], crossWindMs: [10, 0, 0, null]};
-
-  const arrows = buildWindArrows({columnCount: 4, rowCount: 1, spacingKm: 100}, frame);
-
-  const offsets = arrows.map(([tail, tip]) => [
-    Math.round(tip[0] - tail[0]),
-    Math.round(tip[1] - tail[1]),
-  ]);
-  expect(offsets).toEqual([
-    [0, 22],
-    [-52, 0],
-  ]);
 });
 
 test.each([

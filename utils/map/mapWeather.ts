@@ -13,7 +13,7 @@ export type AreaKind = (typeof AREA_KINDS)[number];
 
 const BUMPY_INTENSITIES = ['light', 'moderate', 'rough'] as const;
 /** Each level is translucent, so that together they fade out toward a cloud's edge. */
-const CLOUD_LEVEL_PERCENTS = [40, 54, 68, 82];
+const CLOUD_LEVEL_PERCENTS = [50, 66, 82];
 const STORM_CORNER_RADIUS_KM = 60;
 
 const LAYER_BY_KIND: Record<Exclude<AreaKind, 'unknown'>, MapLayer> = {

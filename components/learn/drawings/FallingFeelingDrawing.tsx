@@ -6,7 +6,8 @@ import {Cloud, CloudLayers} from 'components/learn/shapes/scenery';
 import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {Path} from 'react-native-svg';
-import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
+import {formatCurvePath} from 'utils/geometry/svgPath';
 
 export function FallingFeelingDrawing(): ReactNode {
   const {line, stormCore} = useDrawingPalette();
@@ -16,7 +17,7 @@ export function FallingFeelingDrawing(): ReactNode {
       <CloudLayers />
       <Cloud x={274} y={126} scale={0.8} opacity={0.7} />
       <Cloud x={34} y={140} scale={0.55} opacity={0.6} />
-      <Path d={buildCurvePath(perceivedPath)} fill={stormCore} opacity={0.1} />
+      <Path d={formatCurvePath(perceivedPath)} fill={stormCore} opacity={0.1} />
       <FlowLine points={perceivedPath} color={stormCore} isDotted />
       <FlowLine
         points={sampleCurve(

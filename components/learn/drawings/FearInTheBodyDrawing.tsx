@@ -6,7 +6,8 @@ import {SkyScene} from 'components/learn/shapes/SkyScene';
 import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
 import {useTheme} from 'theme/useTheme';
-import {buildCurvePath, computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
+import {computeGaussian, sampleCurve} from 'utils/geometry/drawingCurves';
+import {formatCurvePath} from 'utils/geometry/svgPath';
 
 const HEART_PATH =
   'M0 10C-16 0 -11 -11 -4.5 -9.5Q-1.5 -8.8 0 -5.5Q1.5 -8.8 4.5 -9.5C11 -11 16 0 0 10Z';
@@ -24,8 +25,8 @@ export function FearInTheBodyDrawing(): ReactNode {
   const heartbeats = HEARTBEAT_XS.map(x => `H${x - 5}l2.5 -12l4 19l2.5 -7`).join('');
   return (
     <SkyScene sky="green">
-      <Path d={`${buildCurvePath(wave)}V200H0Z`} fill={smooth.fill} opacity={0.35} />
-      <Path d={`${buildCurvePath(innerWave)}V200H0Z`} fill={smooth.fill} opacity={0.55} />
+      <Path d={`${formatCurvePath(wave)}V200H0Z`} fill={smooth.fill} opacity={0.35} />
+      <Path d={`${formatCurvePath(innerWave)}V200H0Z`} fill={smooth.fill} opacity={0.55} />
       <FlowLine points={wave} color={smooth.text} width={2.5} />
       <Path d={`M0 176${heartbeats}H320`} stroke={hull} strokeWidth={1.8} />
       <G stroke={hull} strokeWidth={1.6}>

@@ -1,12 +1,14 @@
 import {formatTransform} from 'components/learn/shapes/placement';
 import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
-import {buildCurvePath, type CurvePoint, getEndAngleDeg} from 'utils/geometry/drawingCurves';
+import {getEndAngleDeg} from 'utils/geometry/drawingCurves';
+import type {Point} from 'utils/geometry/outline';
+import {formatCurvePath} from 'utils/geometry/svgPath';
 
 const ARROWHEAD_PATH = 'M-4.5 -4L0 0L-4.5 4';
 
 interface FlowLineProps {
-  points: readonly CurvePoint[];
+  points: readonly Point[];
   color: string;
   width?: number;
   opacity?: number;
@@ -27,7 +29,7 @@ export function FlowLine({
   return (
     <G stroke={color} strokeWidth={width} opacity={opacity}>
       <Path
-        d={buildCurvePath(points)}
+        d={formatCurvePath(points)}
         strokeDasharray={isDotted ? [0.1, width * 2.6] : undefined}
       />
       {hasArrow && endPoint && (

@@ -1,7 +1,7 @@
 import {SAMPLE_LEG} from 'dev/sampleLegs';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 import type {Airport, AirportList, FlightSummary, Intensity} from 'types/generated/api';
-import {computeAngleDeg, getAirportPosition} from 'utils/globe/sphere';
+import {computeAngleDeg, getAirportPosition} from 'utils/geometry/sphere';
 
 const KM_PER_DEGREE = 111.19;
 const KM_PER_MINUTE = 14.5;

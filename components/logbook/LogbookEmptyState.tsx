@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 /** The text and action of the empty logbook, whose drawing is the globe. */
-export function LogbookInvitation(): ReactNode {
+export function LogbookEmptyState(): ReactNode {
   const navigation = useRootNavigation();
   return (
     <>

@@ -5,7 +5,7 @@ import type {Point} from 'utils/geometry/outline';
 /** The opacity of a blurred disc, from its center to its edge. */
 const FALLOFF = [1, 0.92, 0.68, 0.34, 0.1, 0];
 
-interface SoftSpotProps {
+interface GradientEllipseProps {
   center: Point;
   radii: Point;
   color: string;
@@ -13,12 +13,12 @@ interface SoftSpotProps {
 }
 
 /** An ellipse that fades out. A gradient looks the same on every platform, unlike a blur filter. */
-export function SoftSpot({
+export function GradientEllipse({
   center: [x, y],
   radii: [radiusX, radiusY],
   color,
   opacity = 1,
-}: SoftSpotProps): ReactNode {
+}: GradientEllipseProps): ReactNode {
   const gradientId = useId();
   return (
     <>

@@ -1,4 +1,4 @@
-import {geoDistance, geoRotation} from 'd3-geo';
+import {geoRotation} from 'd3-geo';
 import type {Airport} from 'types/generated/api';
 import type {LonLat} from 'utils/geometry/polyline';
 
@@ -8,9 +8,15 @@ export function getAirportPosition({lon, lat}: Airport): LonLat {
   return [lon, lat];
 }
 
-/** The angle between two positions, as seen from the center of the Earth. */
+/** The central angle. Unlike d3's `geoDistance`, it allocates nothing, which matters in loops. */
 export function computeAngleDeg(first: LonLat, second: LonLat): number {
-  return geoDistance(first, second) * DEGREES_PER_RADIAN;
+  const lonDeltaRad = (second[0] - first[0]) / DEGREES_PER_RADIAN;
+  const firstLatRad = first[1] / DEGREES_PER_RADIAN;
+  const secondLatRad = second[1] / DEGREES_PER_RADIAN;
+  const haversine =
+    Math.sin((secondLatRad - firstLatRad) / 2) ** 2 +
+    Math.cos(firstLatRad) * Math.cos(secondLatRad) * Math.sin(lonDeltaRad / 2) ** 2;
+  return 2 * Math.asin(Math.min(1, Math.sqrt(haversine))) * DEGREES_PER_RADIAN;
 }
 
 /** The direction of the great circle at `start`, clockwise from north. */
