@@ -7,6 +7,7 @@ import {SectionHeading} from 'components/content/SectionHeading';
 import {StatRow} from 'components/content/StatRow';
 import {ArticleRow} from 'components/learn/ArticleRow';
 import {ProSection} from 'components/pro/ProSection';
+import {useHasInFlightView} from 'hooks/useHasInFlightView';
 import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
@@ -17,12 +18,13 @@ import {isAwaitingDeparture} from 'utils/aircraft/inboundLeg';
 export function AircraftTab({detail}: {detail: FlightDetail}): ReactNode {
   const {flight} = detail;
   const nowMs = useNow();
+  const isInFlight = useHasInFlightView(flight);
   const units = useUnits();
   return (
     <>
       <AircraftCard detail={detail} nowMs={nowMs} />
       {flight.hasLiveStatus && isAwaitingDeparture(flight, nowMs) && (
-        <ProSection detail={detail} lockedCard={<LockedInboundCard />}>
+        <ProSection detail={detail} lockedCard={!isInFlight && <LockedInboundCard />}>
           {({inboundLeg}) => <InboundSection flight={flight} inbound={inboundLeg} nowMs={nowMs} />}
         </ProSection>
       )}

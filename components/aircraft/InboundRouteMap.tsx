@@ -22,18 +22,18 @@ const HEIGHT = 184;
 interface InboundRouteMapProps {
   origin: Airport;
   destination: Airport;
-  /** The flown share of the route. The aircraft is drawn strictly between 0 and 1. */
-  share: number;
+  /** The flown fraction of the route. The aircraft is drawn strictly between 0 and 1. */
+  fraction: number;
 }
 
-export function InboundRouteMap({origin, destination, share}: InboundRouteMapProps): ReactNode {
+export function InboundRouteMap({origin, destination, fraction}: InboundRouteMapProps): ReactNode {
   const width = useCardContentWidth();
   const {water} = useMapPalette();
   const color = useTheme().tones.primary.fill;
   const frame = useMemo(() => createRouteFrame(origin, destination), [origin, destination]);
   const scene = useMemo(() => createPreviewScene(frame, width, HEIGHT), [frame, width]);
   const landPaths = useMemo(() => scene.projectLandPaths(), [scene]);
-  const flownKm = frame.lengthKm * share;
+  const flownKm = frame.lengthKm * fraction;
   const [, middleY] = scene.projectPoint([frame.lengthKm / 2, 0]);
   const airportMarkers = [
     {code: origin.iata, point: scene.projectPoint([0, 0])},
@@ -43,7 +43,7 @@ export function InboundRouteMap({origin, destination, share}: InboundRouteMapPro
     <View
       accessible
       role="img"
-      aria-label={`Map from ${origin.city} to ${destination.city}, ${Math.round(share * 100)}% flown`}
+      aria-label={`Map from ${origin.city} to ${destination.city}, ${Math.round(fraction * 100)}% flown`}
       style={[styles.map, {backgroundColor: water}]}>
       <Svg width={width} height={HEIGHT}>
         <LandDrawing paths={landPaths} scale={1} />
@@ -53,7 +53,7 @@ export function InboundRouteMap({origin, destination, share}: InboundRouteMapPro
             strokeWidth={2.5}
             strokeDasharray={[0.1, 6]}
           />
-          {share > 0 && (
+          {fraction > 0 && (
             <Path d={scene.formatRoutePath(0, flownKm)} strokeWidth={LINE_WIDTHS.route} />
           )}
         </G>
@@ -63,7 +63,7 @@ export function InboundRouteMap({origin, destination, share}: InboundRouteMapPro
           <AirportMarker code={code} isLabelAbove={point[1] < middleY} />
         </View>
       ))}
-      {share > 0 && share < 1 && (
+      {fraction > 0 && fraction < 1 && (
         <View style={getMarkerPosition(scene.projectPoint([flownKm, 0]), AIRCRAFT_MARKER_SIZE)}>
           <AircraftMarker angleDeg={scene.getAngleDeg(flownKm)} />
         </View>

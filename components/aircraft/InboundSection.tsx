@@ -1,8 +1,8 @@
 import {InboundRouteMap} from 'components/aircraft/InboundRouteMap';
+import {NoticeCard} from 'components/content/NoticeCard';
 import {SectionCard} from 'components/content/SectionCard';
 import {SectionHeading} from 'components/content/SectionHeading';
 import {ToneChip} from 'components/content/ToneChip';
-import {NoticeCard} from 'components/status/NoticeCard';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -43,7 +43,7 @@ function InboundCard({
         <InboundRouteMap
           origin={inbound.origin}
           destination={flight.origin}
-          share={position.share}
+          fraction={position.fraction}
         />
       )}
       {position?.note !== undefined && (

@@ -1,26 +1,28 @@
 import {AirportReport} from 'components/arrival/AirportReport';
 import {ArrivalWeatherSummary} from 'components/arrival/ArrivalWeatherSummary';
 import {LockedArrivalCard} from 'components/arrival/LockedArrivalCard';
-import {MissingWeather} from 'components/arrival/MissingWeather';
 import {RecentArrivalsSection} from 'components/arrival/RecentArrivalsSection';
 import {DisclaimerFooter} from 'components/content/DisclaimerFooter';
 import {IconTile} from 'components/content/IconTile';
 import {ListRow} from 'components/content/ListRow';
 import {NoticeBanner} from 'components/content/NoticeBanner';
 import {RowCard} from 'components/content/RowCard';
+import {MissingDataState} from 'components/forecast/MissingDataState';
+import {ArticleRow} from 'components/learn/ArticleRow';
 import {ProSection} from 'components/pro/ProSection';
+import {useHasInFlightView} from 'hooks/useHasInFlightView';
 import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import type {AirportWeather, FlightDetail} from 'types/generated/api';
 import {
   describeArrivalTime,
+  describeMissingWeather,
   describeTimeDifference,
   getMissingWeatherReason,
 } from 'utils/arrival/arrivalText';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
-import {describeForecastAge} from 'utils/forecast/forecastText';
+import {describeForecastAge, describeModelRun} from 'utils/forecast/forecastText';
 import {isArrivalAirportUnknown} from 'utils/status/statusText';
-import {formatDeviceTime} from 'utils/time';
 
 interface ArrivalSectionProps {
   detail: FlightDetail;
@@ -28,16 +30,19 @@ interface ArrivalSectionProps {
   nowMs: number;
 }
 
-function WeatherSection({
-  detail: {flight, forecast},
-  weather,
-  nowMs,
-}: ArrivalSectionProps): ReactNode {
+function WeatherSection({detail: {flight}, weather, nowMs}: ArrivalSectionProps): ReactNode {
   if (!weather) {
-    return <MissingWeather flight={flight} reason={getMissingWeatherReason(flight, nowMs)} />;
+    const reason = getMissingWeatherReason(flight, nowMs);
+    return (
+      <MissingDataState
+        flightId={flight.id}
+        reason={reason}
+        {...describeMissingWeather(reason, flight)}
+      />
+    );
   }
   const {modelRunAt, validAt} = weather;
-  const ageText = forecast && describeForecastAge(flight, {...forecast, modelRunAt}, nowMs);
+  const ageText = describeForecastAge(flight, modelRunAt, nowMs);
   return (
     <>
       {flight.divertedTo && (
@@ -60,6 +65,7 @@ function DestinationSections({detail, weather, nowMs}: ArrivalSectionProps): Rea
   const {flight} = detail;
   const {title, text} = describeTimeDifference(flight, nowMs);
   const hasRecentArrivals = flight.hasLiveStatus && flight.divertedTo === null;
+  const isInFlight = useHasInFlightView(flight);
   const hasReport = weather !== null || hasRecentArrivals;
   return (
     <>
@@ -69,7 +75,7 @@ function DestinationSections({detail, weather, nowMs}: ArrivalSectionProps): Rea
       {hasReport && (
         <ProSection
           detail={detail}
-          lockedCard={<LockedArrivalCard hasRecentArrivals={hasRecentArrivals} />}>
+          lockedCard={!isInFlight && <LockedArrivalCard hasRecentArrivals={hasRecentArrivals} />}>
           {pro => (
             <>
               {weather && (
@@ -79,6 +85,12 @@ function DestinationSections({detail, weather, nowMs}: ArrivalSectionProps): Rea
             </>
           )}
         </ProSection>
+      )}
+      {isInFlight && (
+        <RowCard>
+          <ArticleRow articleId="circling" />
+          <ArticleRow articleId="sounds" />
+        </RowCard>
       )}
     </>
   );
@@ -93,9 +105,7 @@ export function ArrivalTab({detail}: {detail: FlightDetail}): ReactNode {
     <>
       <WeatherSection detail={detail} weather={weather} nowMs={nowMs} />
       {hasDestination && <DestinationSections detail={detail} weather={weather} nowMs={nowMs} />}
-      <DisclaimerFooter
-        notes={weather ? [`Weather model run ${formatDeviceTime(weather.modelRunAt, nowMs)}`] : []}
-      />
+      <DisclaimerFooter notes={weather ? [describeModelRun(weather.modelRunAt, nowMs)] : []} />
     </>
   );
 }

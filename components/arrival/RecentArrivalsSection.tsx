@@ -1,16 +1,17 @@
 import {RecentArrivalsChart} from 'components/arrival/RecentArrivalsChart';
+import {NoticeCard} from 'components/content/NoticeCard';
 import {SectionCard} from 'components/content/SectionCard';
 import {SectionHeading} from 'components/content/SectionHeading';
-import {NoticeCard} from 'components/status/NoticeCard';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import type {RecentArrival} from 'types/generated/api';
 import {
   formatArrivalsPeriod,
   formatArrivalsTitle,
+  formatChartCaption,
   summarizeArrivals,
-  writeChartCaption,
 } from 'utils/arrival/recentArrivals';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 
 interface RecentArrivalsProps {
   /** Null when they are not known. */
@@ -40,10 +41,10 @@ function RecentArrivalsCard({arrivals}: RecentArrivalsProps): ReactNode {
   }
   return (
     <SectionCard>
-      <AppText variant="bodyStrong">{summarizeArrivals(arrivals)}</AppText>
+      <AppText variant="bodyStrong">{insertNoBreakSpaces(summarizeArrivals(arrivals))}</AppText>
       <RecentArrivalsChart arrivals={arrivals} />
       <AppText variant="caption" color="secondary">
-        {writeChartCaption(arrivals)}
+        {formatChartCaption(arrivals)}
       </AppText>
     </SectionCard>
   );

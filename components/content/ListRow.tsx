@@ -5,18 +5,22 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from 'theme/useFontScale';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   titleColor?: TextColor;
   subtitle?: string | null;
   /** Usually an `IconTile`. It is hidden with large text, which needs the width. */
   leading?: ReactNode;
+  /** `leading` carries information, so large text moves it beside the title and keeps it. */
+  isLeadingRequired?: boolean;
   /** A chip or a value. With large text it moves below the title. */
   trailing?: ReactNode;
   /** Further lines below the subtitle. */
   children?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
+  /** What a screen reader says for a button, instead of its texts. */
+  label?: string;
   /** For a row that shows and hides others. */
   isExpanded?: boolean;
 }
@@ -26,9 +30,11 @@ export function ListRow({
   titleColor,
   subtitle,
   leading,
+  isLeadingRequired,
   trailing,
   children,
   onPress,
+  label,
   isExpanded,
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
@@ -38,9 +44,12 @@ export function ListRow({
         <View style={children ? styles.topAligned : null}>{leading}</View>
       )}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          {isLargeText && isLeadingRequired && leading}
+          <AppText variant="bodyStrong" color={titleColor} style={styles.text}>
+            {title}
+          </AppText>
+        </View>
         {subtitle ? (
           <AppText variant="detail" color="secondary">
             {subtitle}
@@ -57,7 +66,11 @@ export function ListRow({
   }
   const expansionIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   return (
-    <PressableArea aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
+    <PressableArea
+      aria-label={label}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.row}>
       {content}
       <Icon
         name={isExpanded === undefined ? 'chevron-forward' : expansionIcon}
@@ -71,6 +84,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12},
   topAligned: {alignSelf: 'flex-start'},
+  titleLine: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
   text: {flex: 1},
   extraLines: {marginTop: 4, gap: 4, alignItems: 'flex-start'},
 });

@@ -6,6 +6,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from 'theme/colors';
 import {CONTROL_RADIUS} from 'theme/metrics';
+import {useIsLargeText} from 'theme/useFontScale';
 import {useTheme} from 'theme/useTheme';
 
 interface NoticeBannerProps {
@@ -17,9 +18,10 @@ interface NoticeBannerProps {
 
 export function NoticeBanner({icon, text, tone = 'primary', action}: NoticeBannerProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].tint;
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.banner, {backgroundColor}]}>
-      <Icon name={icon} size={18} color={tone} />
+      {!isLargeText && <Icon name={icon} size={18} color={tone} />}
       <View style={styles.text}>
         <AppText variant="detail">{text}</AppText>
         {action && <InlineLink label={action.label} onPress={action.onPress} hasChevron />}

@@ -1,10 +1,9 @@
 import {AppText, type TextColor} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {LabeledValue} from 'types/text';
 
-export interface Stat {
-  value: string;
-  label: string;
+export interface Stat extends LabeledValue {
   color?: TextColor;
 }
 

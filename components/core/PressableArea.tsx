@@ -12,7 +12,7 @@ interface PressableAreaProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role, a thumb-sized target and feedback when pressed. */
+/** The base of every control: a button role, a minimum touch size and feedback when pressed. */
 export function PressableArea({style, ...pressableProps}: PressableAreaProps): ReactNode {
   return (
     <Pressable

@@ -10,7 +10,7 @@ interface ScreenFrameProps {
   hasDarkTop?: boolean;
 }
 
-/** The root of every screen: the page color, the status bar style and room for the keyboard. */
+/** The root of every screen: the page color, the status bar style and the keyboard inset. */
 export function ScreenFrame({children, hasDarkTop = false}: ScreenFrameProps): ReactNode {
   const {isDark} = useTheme();
   const styles = useStyles();

@@ -19,7 +19,7 @@ import type {FlightSummary} from 'types/generated/api';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
 
 const COLLAPSE_DURATION_MS = 280;
-/** The share of the collapse at which the route summary has faded out. */
+/** The fraction of the collapse at which the route summary has faded out. */
 const FADE_OUT_PROGRESS = 0.7;
 
 interface FlightHeaderProps {

@@ -33,6 +33,7 @@ export function FlightTabPage({
   return (
     <AnimatedScrollPage
       ref={ref}
+      hasBarBelow={false}
       onScroll={onScroll}
       scrollEventThrottle={16}
       contentContainerStyle={{paddingTop: topInset + CARD_GAP}}

@@ -18,12 +18,14 @@ interface FlightTopBarProps {
 export function FlightTopBar({flight, isRouteVisible, onOpenMenu}: FlightTopBarProps): ReactNode {
   const navigation = useRootNavigation();
   const nowMs = useNow();
-  const qualifier = isRouteVisible
-    ? formatRelativeDate(flight.date, getAirportDate(nowMs, flight.origin.timeZone))
-    : `${flight.origin.iata} to ${getArrivalAirport(flight).iata}`;
+  const flightNumber = formatFlightNumber(flight);
+  const date = formatRelativeDate(flight.date, getAirportDate(nowMs, flight.origin.timeZone));
+  const title = isRouteVisible
+    ? joinWithDots(flightNumber ?? 'Your flight', date)
+    : joinWithDots(flightNumber, `${flight.origin.iata} to ${getArrivalAirport(flight).iata}`);
   return (
     <TopBar
-      title={joinWithDots(formatFlightNumber(flight), qualifier)}
+      title={title}
       actions={
         <>
           <IconControl

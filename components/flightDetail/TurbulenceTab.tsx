@@ -42,11 +42,7 @@ export function TurbulenceTab({query, header, isInFlight}: TurbulenceTabProps): 
               onScrollTo={scrollPageTo}
             />
           ) : (
-            <MissingForecast
-              flight={flight}
-              isRefreshing={query.isFetching}
-              onRefresh={() => void query.refetch({cancelRefetch: false})}
-            />
+            <MissingForecast flight={flight} />
           )}
         </>
       )}

@@ -7,6 +7,7 @@ import {RouteMapCard} from 'components/map/RouteMapCard';
 import {PilotReportSection} from 'components/pilotReports/PilotReportSection';
 import {StormSection} from 'components/storms/StormSection';
 import {StormSummaryCard} from 'components/storms/StormSummaryCard';
+import {useIsPro} from 'hooks/useIsPro';
 import {useNow} from 'hooks/useNow';
 import {type ReactNode, useRef} from 'react';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
@@ -20,7 +21,7 @@ interface FlightForecast {
 }
 
 function ForecastAgeNotice({flight, forecast}: FlightForecast): ReactNode {
-  const text = describeForecastAge(flight, forecast, useNow());
+  const text = describeForecastAge(flight, forecast.modelRunAt, useNow());
   return text !== null && <NoticeBanner icon="time-outline" text={text} />;
 }
 
@@ -41,6 +42,8 @@ export function ForecastSections({
   isInFlight,
   onScrollTo,
 }: ForecastSectionsProps): ReactNode {
+  // Without Pro the card is an upgrade offer, which is never shown in the air.
+  const hasMapCard = useIsPro() || !isInFlight;
   const stormSectionYRef = useRef(0);
 
   function storeStormSectionY(event: LayoutChangeEvent): void {
@@ -56,7 +59,7 @@ export function ForecastSections({
         <NoticeBanner icon="sync-outline" text={forecast.changeText} />
       )}
       <StormSummaryCard forecast={forecast} onPress={() => onScrollTo(stormSectionYRef.current)} />
-      <RouteMapCard flight={flight} forecast={forecast} />
+      {hasMapCard && <RouteMapCard flight={flight} forecast={forecast} />}
       {forecast.overall !== null && <PeriodList forecast={forecast} />}
       <View onLayout={storeStormSectionY} style={styles.section}>
         <StormSection flight={flight} forecast={forecast} />

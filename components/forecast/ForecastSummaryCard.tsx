@@ -8,6 +8,7 @@ import {OverlineText} from 'components/text/OverlineText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Forecast} from 'types/generated/api';
+import {SAMPLE_DATA_TEXT} from 'utils/flights/flightCardLabel';
 import {listIntensityTotals} from 'utils/forecast/forecastPeriods';
 import {
   describeCruiseAltitude,
@@ -35,7 +36,7 @@ export function ForecastSummaryCard({forecast, hasChart}: ForecastSummaryCardPro
         <AppText variant="detail" color="secondary" style={styles.duration}>
           {describeOverallDuration(forecast)}
         </AppText>
-        {forecast.isSampleData && <OverlineText>Sample data</OverlineText>}
+        {forecast.isSampleData && <OverlineText>{SAMPLE_DATA_TEXT}</OverlineText>}
       </View>
       <View style={styles.summary}>
         <AppText role="heading" variant="title">

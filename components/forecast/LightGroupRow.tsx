@@ -1,9 +1,5 @@
-import {IconTile} from 'components/content/IconTile';
-import {ListRow} from 'components/content/ListRow';
-import {Icon} from 'components/core/Icon';
-import {PressableArea} from 'components/core/PressableArea';
 import {Separator} from 'components/core/Separator';
-import {IntensityGlyph} from 'components/forecast/IntensityGlyph';
+import {IntensityRow} from 'components/forecast/IntensityRow';
 import {PeriodRow} from 'components/forecast/PeriodRow';
 import {AppText} from 'components/text/AppText';
 import {type ReactNode, useState} from 'react';
@@ -27,25 +23,15 @@ export function LightGroupRow({group}: {group: PeriodGroup}): ReactNode {
   const text = `${group.periods.filter(isBumpy).length} short patches, ${lightDuration} in all.`;
   return (
     <View>
-      <PressableArea
-        aria-label={`${name} for ${duration}, ${describeStartTime(group)}. ${text}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}>
-        <View style={styles.summary}>
-          <ListRow
-            title={joinWithDots(name, duration)}
-            subtitle={formatMinuteRange(group)}
-            leading={
-              <IconTile tone="light">
-                <IntensityGlyph intensity="light" />
-              </IconTile>
-            }>
-            <AppText variant="detail">{text}</AppText>
-          </ListRow>
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
-      </PressableArea>
+      <IntensityRow
+        intensity="light"
+        title={joinWithDots(name, duration)}
+        subtitle={formatMinuteRange(group)}
+        label={`${name} for ${duration}, ${describeStartTime(group)}. ${text}`}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}>
+        <AppText variant="detail">{text}</AppText>
+      </IntensityRow>
       {isExpanded &&
         group.periods.map(period => (
           <View key={period.startMin} style={styles.member}>
@@ -58,7 +44,5 @@ export function LightGroupRow({group}: {group: PeriodGroup}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toggle: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  summary: {flex: 1},
   member: {marginLeft: 16},
 });

@@ -3,12 +3,12 @@ import {ListRow} from 'components/content/ListRow';
 import {Icon} from 'components/core/Icon';
 import {PressableArea} from 'components/core/PressableArea';
 import {IntensityGlyph} from 'components/forecast/IntensityGlyph';
+import {IntensityRow} from 'components/forecast/IntensityRow';
 import {AppText} from 'components/text/AppText';
 import {ARTICLE_ID_BY_CAUSE} from 'content/causeArticles';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from 'theme/useFontScale';
 import type {Segment} from 'types/generated/api';
 import {countMinutes, type ForecastPeriod} from 'utils/forecast/forecastPeriods';
 import {describePeriod, formatMinuteRange, getIntensityLabel} from 'utils/forecast/forecastText';
@@ -22,21 +22,15 @@ function formatTitle(period: ForecastPeriod): string {
 /** The whole row opens the explainer, so a screen reader finds one control for one segment. */
 function BumpyRow({segment}: {segment: Segment}): ReactNode {
   const navigation = useRootNavigation();
-  const isLargeText = useIsLargeText();
   const articleId = segment.cause ? ARTICLE_ID_BY_CAUSE[segment.cause] : 'turbulence';
   return (
     <PressableArea
       aria-label={describePeriod(segment)}
       onPress={() => navigation.navigate('Article', {articleId})}>
-      <ListRow
+      <IntensityRow
+        intensity={segment.intensity}
         title={formatTitle(segment)}
-        titleColor={isLargeText ? segment.intensity : 'default'}
-        subtitle={joinWithDots(formatMinuteRange(segment), segment.locationText)}
-        leading={
-          <IconTile tone={segment.intensity}>
-            <IntensityGlyph intensity={segment.intensity} />
-          </IconTile>
-        }>
+        subtitle={joinWithDots(formatMinuteRange(segment), segment.locationText)}>
         <AppText variant="detail">{segment.feelText}</AppText>
         {segment.causeText !== null && (
           <View style={styles.cause}>
@@ -46,7 +40,7 @@ function BumpyRow({segment}: {segment: Segment}): ReactNode {
             <Icon name="chevron-forward" size={14} color="primary" />
           </View>
         )}
-      </ListRow>
+      </IntensityRow>
     </PressableArea>
   );
 }
@@ -57,14 +51,11 @@ interface PeriodRowProps {
 }
 
 function SmoothRow({period, endsAtLanding}: PeriodRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
   return (
     <View accessible aria-label={describePeriod(period)} style={styles.smoothRow}>
-      {!isLargeText && (
-        <View style={styles.smoothGlyph}>
-          <IntensityGlyph intensity="smooth" />
-        </View>
-      )}
+      <View style={styles.smoothGlyph}>
+        <IntensityGlyph intensity="smooth" />
+      </View>
       <AppText variant="detail" color="secondary" style={styles.text}>
         <AppText variant="detailStrong" color="smooth">
           Smooth

@@ -7,6 +7,7 @@ import {INTENSITIES} from 'utils/forecast/forecastPeriods';
 import {clampCenter} from 'utils/forecast/profileLabels';
 import {
   buildProfileShapes,
+  computePitchDeg,
   convertMinuteToX,
   CRUISE_Y,
   findPointAtX,
@@ -19,16 +20,17 @@ const PLANE_SIZE = 24;
 /** In drawing order, so that a short strong patch is never covered by its neighbors. */
 const LAYER_TONES = ['neutral', ...INTENSITIES] as const;
 
-/** Dims the part that is behind the plane, and draws the plane at `position`. */
-function PlaneMarker({position, width}: {position: Point; width: number}): ReactNode {
+/** Draws the plane on `line` at `x`, and dims the part that is behind it. */
+function PlaneMarker({line, x, width}: {line: Point[]; x: number; width: number}): ReactNode {
   const theme = useTheme();
   return (
     <>
-      <Rect width={position.x} height={HEIGHT} fill={theme.surface} opacity={0.6} />
+      <Rect width={x} height={HEIGHT} fill={theme.surface} opacity={0.6} />
       <PlaneShape
-        x={clampCenter(position.x, PLANE_SIZE, width)}
-        y={Math.min(position.y, HEIGHT - PLANE_SIZE / 2)}
+        x={clampCenter(x, PLANE_SIZE, width)}
+        y={Math.min(findPointAtX(line, x).y, HEIGHT - PLANE_SIZE / 2)}
         size={PLANE_SIZE}
+        rotationDeg={-computePitchDeg(line, x)}
         color={theme.text}
         haloColor={theme.surface}
       />
@@ -97,7 +99,8 @@ export function ProfileDrawing({forecast, width, elapsedMinutes}: ProfileDrawing
       {elapsedMinutes !== undefined && (
         <PlaneMarker
           width={width}
-          position={findPointAtX(altitudeLine, convertMinuteToX(elapsedMinutes, forecast, width))}
+          line={altitudeLine}
+          x={convertMinuteToX(elapsedMinutes, forecast, width)}
         />
       )}
     </Svg>

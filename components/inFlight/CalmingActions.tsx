@@ -8,6 +8,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CREW_RESPONSE_TEXT} from 'utils/inFlight/bumpExplanation';
 import type {RideOutlook} from 'utils/inFlight/inFlightText';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 
 export function CalmingActions({bumpExplanation}: {bumpExplanation: RideOutlook}): ReactNode {
   const navigation = useRootNavigation();
@@ -34,7 +35,7 @@ export function CalmingActions({bumpExplanation}: {bumpExplanation: RideOutlook}
       </View>
       {isExplanationOpen && (
         <BottomSheet title={bumpExplanation.headline} onDismiss={() => setIsExplanationOpen(false)}>
-          <AppText color="secondary">{bumpExplanation.text}</AppText>
+          <AppText color="secondary">{insertNoBreakSpaces(bumpExplanation.text)}</AppText>
           <NoticeBanner icon="people" tone="smooth" text={CREW_RESPONSE_TEXT} />
           <ActionButton label="Breathe through it" icon="leaf" onPress={startBreathing} />
           <DisclaimerFooter />

@@ -19,11 +19,7 @@ import {
 } from 'utils/inFlight/inFlightText';
 import type {Takeoff, TimelinePosition} from 'utils/inFlight/inFlightTimeline';
 import {describeNextStorm} from 'utils/inFlight/nextStormText';
-
-/** Uses no-break spaces around numbers, so that a line never ends inside a duration. */
-function bindNumbersToUnits(text: string): string {
-  return text.replace(/ (\d+) /g, '\u00A0$1\u00A0');
-}
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 
 function IconLine({icon, tone, text}: {icon: IconName; tone: Tone; text: string}): ReactNode {
   const isLargeText = useIsLargeText();
@@ -31,7 +27,7 @@ function IconLine({icon, tone, text}: {icon: IconName; tone: Tone; text: string}
     <View style={styles.line}>
       {!isLargeText && <Icon name={icon} size={18} color={tone} />}
       <AppText variant="detail" style={styles.lineText}>
-        {text}
+        {insertNoBreakSpaces(text)}
       </AppText>
     </View>
   );
@@ -69,9 +65,9 @@ export function InFlightCard({
       </View>
       <View style={styles.outlook}>
         <AppText role="heading" variant="title">
-          {bindNumbersToUnits(headline)}
+          {insertNoBreakSpaces(headline)}
         </AppText>
-        <AppText color="secondary">{text}</AppText>
+        <AppText color="secondary">{insertNoBreakSpaces(text)}</AppText>
       </View>
       <TurbulenceProfileChart
         forecast={forecast}

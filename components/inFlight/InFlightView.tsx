@@ -1,5 +1,6 @@
 import {NoticeBanner} from 'components/content/NoticeBanner';
 import {RowCard} from 'components/content/RowCard';
+import {MarkLandedButton} from 'components/flights/MarkLandedButton';
 import {CalmingActions} from 'components/inFlight/CalmingActions';
 import {InFlightCard} from 'components/inFlight/InFlightCard';
 import {TakeoffControls} from 'components/inFlight/TakeoffControls';
@@ -10,6 +11,7 @@ import type {ReactNode} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
 import {explainBumps, selectExplainers} from 'utils/inFlight/bumpExplanation';
 import {locateOnTimeline} from 'utils/inFlight/inFlightTimeline';
+import {isArrivalAirportUnknown} from 'utils/status/statusText';
 
 interface InFlightViewProps {
   flight: FlightSummary;
@@ -17,7 +19,9 @@ interface InFlightViewProps {
   forecast: Forecast | null;
 }
 
-export function InFlightView({flight, forecast}: InFlightViewProps): ReactNode {
+export function InFlightView({flight, forecast: storedForecast}: InFlightViewProps): ReactNode {
+  // Until the airport of a diversion is known, the forecast is for a route that is not flown.
+  const forecast = isArrivalAirportUnknown(flight) ? null : storedForecast;
   const takeoff = useTakeoff(flight);
   const airborneMinutes = forecast?.airborneMinutes ?? flight.blockMinutes;
   const position = locateOnTimeline(takeoff, airborneMinutes, useNow());
@@ -36,6 +40,9 @@ export function InFlightView({flight, forecast}: InFlightViewProps): ReactNode {
           takeoff={takeoff}
           timeZone={flight.origin.timeZone}>
           <TakeoffControls flight={flight} takeoff={takeoff} />
+          {position.phase === 'afterEnd' && !flight.hasLiveStatus && (
+            <MarkLandedButton flight={flight} />
+          )}
         </InFlightCard>
       )}
       <CalmingActions bumpExplanation={explainBumps(forecast, position.elapsedMinutes)} />

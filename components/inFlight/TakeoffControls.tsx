@@ -10,6 +10,7 @@ import {clearLocalTakeoff, saveLocalTakeoff} from 'stores/takeoffStore';
 import type {FlightSummary} from 'types/generated/api';
 import {describeTakeoffBasis} from 'utils/inFlight/inFlightText';
 import {canMarkTakeoff, type Takeoff} from 'utils/inFlight/inFlightTimeline';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 
 interface TakeoffControlsProps {
   flight: FlightSummary;
@@ -36,7 +37,7 @@ export function TakeoffControls({flight, takeoff}: TakeoffControlsProps): ReactN
     <>
       <View style={styles.row}>
         <AppText variant="detail" color="secondary" style={styles.basis}>
-          {describeTakeoffBasis(takeoff, flight.origin.timeZone)}
+          {insertNoBreakSpaces(describeTakeoffBasis(takeoff, flight.origin.timeZone))}
         </AppText>
         <InlineLink label="Adjust" onPress={() => setIsAdjusting(true)} />
       </View>

@@ -1,13 +1,12 @@
-import {IconTile} from 'components/content/IconTile';
-import {ListRow} from 'components/content/ListRow';
 import {ToneChip} from 'components/content/ToneChip';
-import {IntensityGlyph} from 'components/forecast/IntensityGlyph';
+import {IntensityRow} from 'components/forecast/IntensityRow';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from 'theme/colors';
 import type {Agreement, PilotReport} from 'types/generated/api';
 import {describePilotReport} from 'utils/forecast/pilotReportText';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 
 const AGREEMENT_CHIPS: Record<Agreement, {label: string; tone: Tone}> = {
   agrees: {label: 'Agrees', tone: 'smooth'},
@@ -19,19 +18,15 @@ export function PilotReportRow({report, nowMs}: {report: PilotReport; nowMs: num
   const {title, comparison, source} = describePilotReport(report, nowMs);
   return (
     <View accessible>
-      <ListRow
-        title={title}
-        subtitle={source}
-        leading={
-          <IconTile tone={report.intensity}>
-            <IntensityGlyph intensity={report.intensity} />
-          </IconTile>
-        }>
+      <IntensityRow
+        intensity={report.intensity}
+        title={insertNoBreakSpaces(title)}
+        subtitle={source}>
         <View style={styles.comparison}>
           <AppText variant="detail">{comparison}</AppText>
           {report.agreement && <ToneChip {...AGREEMENT_CHIPS[report.agreement]} />}
         </View>
-      </ListRow>
+      </IntensityRow>
     </View>
   );
 }

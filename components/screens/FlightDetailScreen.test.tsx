@@ -32,6 +32,11 @@ describe('FlightDetailScreen', () => {
       expect(screen.getByText('12:40 PM')).toBeOnTheScreen();
     });
 
+    test('names a flight that has no number', async () => {
+      await openFlight({flight: {airlineCode: null, number: null}});
+      expect(await screen.findByRole('heading', {name: 'Your flight · Today'})).toBeOnTheScreen();
+    });
+
     test('is compact on another tab', async () => {
       await openFlight();
       await pressControl('tab', 'Aircraft');

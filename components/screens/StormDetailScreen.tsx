@@ -17,6 +17,7 @@ export function StormDetailScreen({route, navigation}: RootScreenProps<'StormDet
   const detail = query.data;
   const storms = detail?.forecast?.storms ?? [];
   const storm = storms[stormIndex];
+  const hasPager = storms.length > 1;
 
   if (!detail?.forecast || !storm) {
     const openForecast = (): void => navigation.popTo('FlightDetail', {flightId});
@@ -39,12 +40,12 @@ export function StormDetailScreen({route, navigation}: RootScreenProps<'StormDet
   }
   return (
     <ScreenFrame>
-      <TopBar title={storms.length > 1 ? `Storm ${stormIndex + 1} of ${storms.length}` : 'Storm'} />
-      <ScrollPage key={stormIndex}>
+      <TopBar title={hasPager ? `Storm ${stormIndex + 1} of ${storms.length}` : 'Storm'} />
+      <ScrollPage key={stormIndex} hasBarBelow={hasPager}>
         <FreshnessNotice refreshedAtMs={detail.refreshedAtMs} error={query.error} />
         <StormDetail flight={detail.flight} forecast={detail.forecast} storm={storm} />
       </ScrollPage>
-      {storms.length > 1 && (
+      {hasPager && (
         <StormPager
           storms={storms}
           stormIndex={stormIndex}

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import type {FlightSummary} from 'types/generated/api';
 import {computeFlightProgress} from 'utils/flights/flightCardStatus';
 import {type FlightPhase, getFlightPhase, getStatusChip} from 'utils/flights/flightPhase';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 import {describeProgress} from 'utils/status/statusText';
 import {formatDuration} from 'utils/time';
 
@@ -45,7 +46,7 @@ export function ProgressCard({flight, nowMs}: ProgressCardProps): ReactNode {
     <SectionCard>
       <View style={styles.header}>
         <AppText variant="heading" style={styles.headline}>
-          {describeProgress(flight, nowMs)}
+          {insertNoBreakSpaces(describeProgress(flight, nowMs))}
         </AppText>
         {hasChip && <ToneChip {...getStatusChip(flight, nowMs)} />}
       </View>

@@ -1,6 +1,6 @@
 import {ActionButton} from 'components/content/ActionButton';
+import {NoticeCard} from 'components/content/NoticeCard';
 import {MarkLandedButton} from 'components/flights/MarkLandedButton';
-import {NoticeCard} from 'components/status/NoticeCard';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import type {ReactNode} from 'react';
 import type {FlightSummary} from 'types/generated/api';

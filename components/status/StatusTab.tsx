@@ -8,6 +8,7 @@ import {StatusNotice} from 'components/status/StatusNotice';
 import {StopRow} from 'components/status/StopRow';
 import {TimelineSection} from 'components/status/TimelineSection';
 import {AppText} from 'components/text/AppText';
+import {useHasInFlightView} from 'hooks/useHasInFlightView';
 import {useNow} from 'hooks/useNow';
 import type {ReactNode} from 'react';
 import type {FlightDetail} from 'types/generated/api';
@@ -15,13 +16,14 @@ import {describeArrivalStop, describeDepartureStop} from 'utils/status/statusSto
 import {describeStatusAge} from 'utils/status/statusText';
 
 function LiveUpdates({detail, nowMs}: {detail: FlightDetail; nowMs: number}): ReactNode {
+  const isInFlight = useHasInFlightView(detail.flight);
   const statusAge = describeStatusAge(detail.flight, nowMs);
   return (
     <>
       <AppText variant="caption" color={statusAge.tone} align="center">
         {statusAge.label}
       </AppText>
-      <ProSection detail={detail} lockedCard={<LockedTimelineCard />}>
+      <ProSection detail={detail} lockedCard={!isInFlight && <LockedTimelineCard />}>
         {({events}) => <TimelineSection flight={detail.flight} events={events} nowMs={nowMs} />}
       </ProSection>
     </>

@@ -1,9 +1,9 @@
 import {IconTile} from 'components/content/IconTile';
 import {ListRow} from 'components/content/ListRow';
+import {NoticeCard} from 'components/content/NoticeCard';
 import {RowCard} from 'components/content/RowCard';
 import {SectionHeading} from 'components/content/SectionHeading';
 import {EVENT_ICONS} from 'components/status/eventIcons';
-import {NoticeCard} from 'components/status/NoticeCard';
 import {AppText} from 'components/text/AppText';
 import {type ReactNode, useMemo} from 'react';
 import {View} from 'react-native';

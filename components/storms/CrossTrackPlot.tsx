@@ -1,4 +1,5 @@
 import {PlaneShape} from 'components/core/PlaneShape';
+import {CrossTrackCell} from 'components/storms/CrossTrackCell';
 import {RangeLabel} from 'components/storms/RangeLabel';
 import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
@@ -7,45 +8,16 @@ import {TILE_RADIUS} from 'theme/metrics';
 import {useTheme} from 'theme/useTheme';
 import type {FlightSummary} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
-import {formatRingPath} from 'utils/geometry/outline';
-import {
-  type ChartCell,
-  type ChartLayout,
-  PLOT_HEIGHT,
-  POINTS_PER_KM,
-  ROUTE_Y,
-} from 'utils/storms/stormChartLayout';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {type ChartLayout, PLOT_HEIGHT, POINTS_PER_KM, ROUTE_Y} from 'utils/storms/stormChartLayout';
 import {formatDistance} from 'utils/units';
 
-export const AXIS_WIDTH = 46;
+export const AXIS_WIDTH = 48;
 
-const GRID_OFFSETS_KM = [-1, -0.5, 0.5, 1].map(share => share * RULES.stormReportRadiusKm);
+const GRID_OFFSETS_KM = [-1, -0.5, 0.5, 1].map(fraction => fraction * RULES.stormReportRadiusKm);
 const CORRIDOR_RADIUS = RULES.stormRoutingRadiusKm * POINTS_PER_KM;
 const PLANE_SIZE = 22;
 const AIRPORT_ROW_HEIGHT = 18;
-
-function CellShape({cell}: {cell: ChartCell}): ReactNode {
-  const {fill, text} = useTheme().tones.storm;
-  const {routePoint, nearestEdge, center, radius, outline} = cell;
-  if (cell.isCrowded) {
-    return <Circle cx={center[0]} cy={center[1]} r={radius} fill={fill} opacity={0.8} />;
-  }
-  return (
-    <>
-      {outline ? (
-        <Path d={formatRingPath(outline)} fill={fill} fillRule="evenodd" opacity={0.4} />
-      ) : (
-        <Circle cx={center[0]} cy={center[1]} r={radius} fill={fill} opacity={0.4} />
-      )}
-      <Path
-        d={`M${nearestEdge.join(' ')}L${routePoint.join(' ')}`}
-        stroke={text}
-        strokeWidth={1.3}
-        strokeDasharray="3 3"
-      />
-    </>
-  );
-}
 
 function DistanceGrid({width}: {width: number}): ReactNode {
   const {background, tones} = useTheme();
@@ -85,7 +57,7 @@ export function CrossTrackPlot({flight, layout, width}: CrossTrackPlotProps): Re
   const {cells, originX, destinationX} = layout;
   const visibleAirports = [
     {text: flight.origin.iata, x: originX},
-    {text: flight.destination.iata, x: destinationX},
+    {text: getArrivalAirport(flight).iata, x: destinationX},
   ].filter(({x}) => x >= 0 && x <= width - PLANE_SIZE / 2);
   return (
     <Svg width={AXIS_WIDTH + width} height={PLOT_HEIGHT + AIRPORT_ROW_HEIGHT}>
@@ -98,7 +70,7 @@ export function CrossTrackPlot({flight, layout, width}: CrossTrackPlotProps): Re
         <DistanceGrid width={width} />
         <G clipPath="url(#crossTrackPlot)">
           {cells.map(cell => (
-            <CellShape key={cell.storm.index} cell={cell} />
+            <CrossTrackCell key={cell.storm.index} cell={cell} />
           ))}
           <Path d={`M${originX} ${ROUTE_Y}H${destinationX}`} stroke={fill} strokeWidth={2.5} />
           <Circle cx={destinationX} cy={ROUTE_Y} r={4} fill={fill} />

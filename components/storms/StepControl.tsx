@@ -44,7 +44,7 @@ export function StepControl({
   return (
     <View style={styles.row}>
       {renderButton(-1)}
-      <View accessible aria-live="polite" style={styles.text}>
+      <View accessible style={styles.text}>
         <AppText variant="detailStrong" align="center" maxScale={BAR_MAX_FONT_SCALE}>
           {title}
         </AppText>

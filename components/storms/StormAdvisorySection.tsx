@@ -8,7 +8,8 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Airport, Forecast} from 'types/generated/api';
-import {describeAdvisory, explainAdvisories} from 'utils/storms/stormSummaryText';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
+import {describeAdvisory, explainAdvisories} from 'utils/storms/advisoryText';
 
 interface StormAdvisorySectionProps {
   forecast: Forecast;
@@ -29,7 +30,7 @@ export function StormAdvisorySection({forecast, origin}: StormAdvisorySectionPro
                 title={title}
                 subtitle={period}
                 leading={<IconTile tone="storm" icon="radio" />}>
-                <AppText variant="detail">{text}</AppText>
+                <AppText variant="detail">{insertNoBreakSpaces(text)}</AppText>
               </ListRow>
             </View>
           );

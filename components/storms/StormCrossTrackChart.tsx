@@ -5,7 +5,7 @@ import {StepControl} from 'components/storms/StepControl';
 import {useCardContentWidth} from 'hooks/useCardContentWidth';
 import {useUnits} from 'hooks/useUnits';
 import {type ReactNode, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import type {FlightSummary, Forecast} from 'types/generated/api';
 import {createRouteFrame} from 'utils/geometry/routeFrame';
 import {
@@ -13,7 +13,7 @@ import {
   computeOverviewLayout,
   groupStormsForCloseUps,
 } from 'utils/storms/stormChartLayout';
-import {formatStormNumbers} from 'utils/storms/stormGroups';
+import {formatStormNumbers, type StormGroup} from 'utils/storms/stormGroups';
 import {describeStormChart} from 'utils/storms/stormSummaryText';
 import {describePassingPeriod} from 'utils/storms/stormText';
 import {capitalizeText} from 'utils/text';
@@ -22,6 +22,10 @@ const ZOOM_OPTIONS = [
   {value: 'overview', label: 'Whole route'},
   {value: 'closeUp', label: 'Close-up'},
 ] as const;
+
+function formatCloseUpTitle(group: StormGroup): string {
+  return `${group.storms.length > 1 ? 'Storms' : 'Storm'} ${formatStormNumbers(group)}`;
+}
 
 interface StormCrossTrackChartProps {
   flight: FlightSummary;
@@ -48,10 +52,19 @@ export function StormCrossTrackChart({
       : computeOverviewLayout(frame, forecast.storms ?? [], width);
     return {groups, group, layout};
   }, [forecast, groupIndex, width]);
+  const hasZoomControl = group !== undefined || layout.zoomAreas.length > 0;
+
+  function openCloseUp(index: number): void {
+    const selectedGroup = groups[index];
+    if (selectedGroup) {
+      setGroupIndex(index);
+      AccessibilityInfo.announceForAccessibility(formatCloseUpTitle(selectedGroup));
+    }
+  }
 
   return (
     <View style={styles.chart}>
-      {(group ?? layout.zoomAreas.length > 0) && (
+      {hasZoomControl && (
         <SegmentedControl
           label="Storm chart zoom"
           options={ZOOM_OPTIONS}
@@ -66,19 +79,19 @@ export function StormCrossTrackChart({
         <CrossTrackTargets
           layout={layout}
           onOpenStorm={onOpenStorm}
-          onZoomToStorm={index => setGroupIndex(groups.findIndex(({last}) => last.index >= index))}
+          onZoomToStorm={index => openCloseUp(groups.findIndex(({last}) => last.index >= index))}
         />
       </View>
       {group && (
         <StepControl
-          title={`${group.storms.length > 1 ? 'Storms' : 'Storm'} ${formatStormNumbers(group)}`}
+          title={formatCloseUpTitle(group)}
           subtitle={capitalizeText(
             describePassingPeriod(group.first.atMin, group.last.atMin, forecast),
           )}
           itemName="part of the route"
           index={groups.indexOf(group)}
           count={groups.length}
-          onChange={setGroupIndex}
+          onChange={openCloseUp}
         />
       )}
     </View>

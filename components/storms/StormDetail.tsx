@@ -13,6 +13,8 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlightSummary, Forecast, StormProximity} from 'types/generated/api';
+import {SAMPLE_DATA_TEXT} from 'utils/flights/flightCardLabel';
+import {insertNoBreakSpaces} from 'utils/noBreakText';
 import {
   describeClockTime,
   describeCrewResponse,
@@ -37,6 +39,7 @@ export function StormDetail({flight, forecast, storm}: StormDetailProps): ReactN
   const units = useUnits();
   const takeoff = useTakeoff(flight);
   const passingTime = describePassingTime(storm.atMin, forecast, 'after takeoff');
+  const motionText = describeStormMotion(storm.motion, storm.routeSide, units);
   const explanations = [
     {icon: 'navigate', ...describeCrewResponse(storm)},
     {icon: 'time', ...describeClockTime(storm, flight, takeoff.atMs, units)},
@@ -54,7 +57,7 @@ export function StormDetail({flight, forecast, storm}: StormDetailProps): ReactN
       <SectionCard>
         <StormRangeRings forecast={forecast} storm={storm} />
         <AppText variant="detailStrong" color="storm" align="center">
-          {capitalizeText(describeStormMotion(storm.motion, storm.routeSide, units))}
+          {insertNoBreakSpaces(capitalizeText(motionText))}
         </AppText>
         <Separator />
         <StatRow stats={listStormStats(storm)} />
@@ -62,7 +65,7 @@ export function StormDetail({flight, forecast, storm}: StormDetailProps): ReactN
       <RowCard>
         {explanations.map(({icon, title, text}) => (
           <ListRow key={icon} title={title} leading={<IconTile icon={icon} />}>
-            <AppText variant="detail">{text}</AppText>
+            <AppText variant="detail">{insertNoBreakSpaces(text)}</AppText>
           </ListRow>
         ))}
       </RowCard>
@@ -71,7 +74,7 @@ export function StormDetail({flight, forecast, storm}: StormDetailProps): ReactN
         <ArticleRow articleId="lightning" />
       </RowCard>
       <DisclaimerFooter
-        notes={[...(forecast.isSampleData ? ['Sample data'] : []), STORM_UNCERTAINTY_NOTE]}
+        notes={[...(forecast.isSampleData ? [SAMPLE_DATA_TEXT] : []), STORM_UNCERTAINTY_NOTE]}
       />
     </>
   );

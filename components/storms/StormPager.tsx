@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_PADDING} from 'theme/metrics';
 import {createThemedStyles} from 'theme/useTheme';
 import type {StormProximity} from 'types/generated/api';
-import {describeNextStorm} from 'utils/storms/stormDetailText';
+import {describeFollowingStorm} from 'utils/storms/stormDetailText';
 import {describeStormPosition} from 'utils/storms/stormText';
 
 const BAR_PADDING = 8;
@@ -36,7 +36,7 @@ export function StormPager({storms, stormIndex, onChange}: StormPagerProps): Rea
   return (
     <View style={[styles.bar, {paddingBottom}]}>
       <StepControl
-        {...describeNextStorm(storms, stormIndex, units)}
+        {...describeFollowingStorm(storms, stormIndex, units)}
         itemName="storm"
         index={stormIndex}
         count={storms.length}

@@ -5,7 +5,6 @@ import {AppText} from 'components/text/AppText';
 import {useUnits} from 'hooks/useUnits';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from 'theme/useFontScale';
 import type {Forecast} from 'types/generated/api';
 import {formatStormNumbers, type IndexedStorm, type StormGroup} from 'utils/storms/stormGroups';
 import {
@@ -24,13 +23,12 @@ interface RowProps {
 
 function StormRow({storm, forecast, onOpenStorm}: RowProps & {storm: IndexedStorm}): ReactNode {
   const units = useUnits();
-  // Large text hides the numbered tile, which links the row to its pin on the chart.
-  const numberText = useIsLargeText() && `storm ${storm.index + 1}`;
   const time = describePassingTime(storm.atMin, forecast);
   return (
     <ListRow
       title={capitalizeText(describeStormPosition(storm, units))}
-      subtitle={capitalizeText(joinWithDots(numberText, time, describeStormLocation(storm)))}
+      subtitle={capitalizeText(joinWithDots(time, describeStormLocation(storm)))}
+      isLeadingRequired
       leading={
         <IconTile tone="storm">
           <AppText variant="bodyStrong" color="storm" maxScale={1}>
@@ -58,6 +56,7 @@ export function StormRows({group, ...rowProps}: RowProps & {group: StormGroup}):
       <ListRow
         title={capitalizeText(describeStormPosition(closest, units))}
         subtitle={`Closest of ${storms.length} storms\n${capitalizeText(joinWithDots(period, describeStormLocation(closest)))}`}
+        isLeadingRequired
         leading={
           <IconTile tone="storm">
             <AppText variant="captionStrong" color="storm" maxScale={1}>

@@ -1,6 +1,8 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createAccount} from 'test/factories/accounts';
-import {createFlightDetail} from 'test/factories/flights';
+import {BOS} from 'test/factories/airports';
+import {createFlight, createFlightDetail} from 'test/factories/flights';
 import {createForecast} from 'test/factories/forecasts';
 import {
   createAdvisory,
@@ -97,6 +99,21 @@ test('the close-up steps along the route', async () => {
   await pressButton('Next part of the route');
   expect(screen.getByLabelText(/^Storm 3,/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Storm 1,/)).toBeNull();
+});
+
+test('a step of the close-up is announced to a screen reader', async () => {
+  await openForecast({storms: [createStormAt(500, 30), createStormAt(560, 40), TWO_STORMS[1]]});
+  await pressControl('radio', 'Close-up');
+  await pressButton('Next part of the route');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Storm 3');
+});
+
+test('the chart of a diverted flight ends at the new airport', async () => {
+  const flight = createFlight({divertedTo: BOS});
+  const details = [createFlightDetail({flight, forecast: createForecast({storms: TWO_STORMS})})];
+  await startWithStubApi('flights/flight-1', {details});
+  await screen.findByText('Thunderstorms');
+  expect(screen.UNSAFE_queryAllByProps({text: 'BOS'})).toHaveLength(1);
 });
 
 test('an advisory is listed as an area where storms are being tracked', async () => {

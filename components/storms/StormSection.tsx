@@ -12,8 +12,9 @@ import {useUnits} from 'hooks/useUnits';
 import type {ReactNode} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
+import {explainAdvisories} from 'utils/storms/advisoryText';
 import {groupStormsForList} from 'utils/storms/stormGroups';
-import {explainAdvisories, explainEmptyStormList} from 'utils/storms/stormSummaryText';
+import {explainEmptyStormList} from 'utils/storms/stormSummaryText';
 import {STORM_UNCERTAINTY_NOTE} from 'utils/storms/stormText';
 import {formatDistance} from 'utils/units';
 

@@ -11,6 +11,8 @@ const LOADED_TEXT_BY_TAB = {
 
 type TabName = keyof typeof LOADED_TEXT_BY_TAB;
 
+export const NEXT_DATE = '2027-07-16';
+
 export const MANUAL_LEG: LegInput = {
   kind: 'manual',
   origin: 'BOS',
@@ -44,7 +46,7 @@ export function createTabScenario(
 }
 
 export async function runTasksAt(driver: PreviewDriver, time: string): Promise<void> {
-  // An open app would stamp the new status with its old clock.
+  // An open app would record the new status at the time of its old clock.
   await driver.page.goto('about:blank');
   await driver.setTime(time);
   await driver.server.sendControl('periodic-tasks');

@@ -1,7 +1,7 @@
 // The facts and sentences of the Aircraft tab.
 import type {FlightDetail, FlightSummary, Units} from 'types/generated/api';
+import type {LabeledValue, TitledText} from 'types/text';
 import {isAwaitingDeparture} from 'utils/aircraft/inboundLeg';
-import type {LabeledValue, TitledText} from 'utils/status/statusText';
 import {formatDuration} from 'utils/time';
 import {FEET_PER_FLIGHT_LEVEL, formatAltitude, formatCount, formatDistance} from 'utils/units';
 

@@ -41,11 +41,11 @@ describe('locateInboundAircraft', () => {
     [MIDPOINT, 10, 0.5, /^Reported/],
     [MIDPOINT, 11, 0.52, /^Estimated/],
     [null, 0, 0.41, /^Estimated/],
-  ])('resolves position %j that is %i min old', (position, ageMinutes, share, note) => {
+  ])('resolves position %j that is %i min old', (position, ageMinutes, fraction, note) => {
     expect(
       locateInboundAircraft(createInboundLeg({position}), FLIGHT, NOW_MS + ageMinutes * MINUTE_MS),
     ).toEqual({
-      share: expect.closeTo(share),
+      fraction: expect.closeTo(fraction),
       note: expect.stringMatching(note),
     });
   });
@@ -60,9 +60,9 @@ describe('locateInboundAircraft', () => {
       lon: fc.integer({min: -180, max: 180}),
     });
     const property = fc.property(anyPosition, position => {
-      const {share} = locateInboundAircraft(createInboundLeg({position}), FLIGHT, NOW_MS);
-      expect(share).toBeGreaterThanOrEqual(0);
-      expect(share).toBeLessThanOrEqual(1);
+      const {fraction} = locateInboundAircraft(createInboundLeg({position}), FLIGHT, NOW_MS);
+      expect(fraction).toBeGreaterThanOrEqual(0);
+      expect(fraction).toBeLessThanOrEqual(1);
     });
     fc.assert(property, {seed: 7});
   });

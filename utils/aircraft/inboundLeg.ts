@@ -1,16 +1,17 @@
 // The status and position of the aircraft on the leg before the user's flight.
 import type {FlightSummary, InboundLeg} from 'types/generated/api';
+import type {TitledText} from 'types/text';
 import type {StatusChip} from 'utils/flights/flightPhase';
 import {convertToTrackPoint, createRouteFrame} from 'utils/geometry/routeFrame';
-import {describeTimeShift, formatTimeBeside, type TitledText} from 'utils/status/statusText';
+import {describeTimeShift, formatTimeBeside} from 'utils/status/statusText';
 import {countMinutesBetween, formatDuration} from 'utils/time';
 
 const MAX_POSITION_AGE_MINUTES = 10;
 const REPLACEMENT_TEXT = 'Airlines usually update the time or assign another aircraft.';
 
 export interface InboundPosition {
-  /** The flown share of the route, from 0 to 1. */
-  share: number;
+  /** The flown fraction of the route, from 0 to 1. */
+  fraction: number;
   /** Where an airborne position comes from. */
   note?: string;
 }
@@ -26,11 +27,11 @@ function describeTiming(inbound: InboundLeg, flight: FlightSummary, nowMs: numbe
   if (isPast && inbound.status !== 'landed') {
     return `It was due in ${flight.origin.city} at ${time}.`;
   }
-  const opening = `${isPast ? 'Arrived' : 'Due'} ${time}`;
+  const prefix = `${isPast ? 'Arrived' : 'Due'} ${time}`;
   const groundMinutes = countMinutesBetween(inbound.arrivalAt, flight.departureAt);
   return groundMinutes >= 1
-    ? `${opening}, ${formatDuration(groundMinutes)} before you leave.`
-    : `${opening}, too late for your current departure time. ${REPLACEMENT_TEXT}`;
+    ? `${prefix}, ${formatDuration(groundMinutes)} before you leave.`
+    : `${prefix}, too late for your current departure time. ${REPLACEMENT_TEXT}`;
 }
 
 export function describeInboundLeg(
@@ -66,8 +67,8 @@ export function describeInboundShift({status, schedArr, arrivalAt}: InboundLeg):
     : describeTimeShift(schedArr, arrivalAt);
 }
 
-function clampShare(share: number): number {
-  return Math.min(Math.max(share, 0), 1);
+function clampFraction(fraction: number): number {
+  return Math.min(Math.max(fraction, 0), 1);
 }
 
 function locateAirborneAircraft(
@@ -78,12 +79,15 @@ function locateAirborneAircraft(
   const {position, departureAt, arrivalAt} = inbound;
   if (position && countMinutesBetween(flight.lastRefreshedAt, nowMs) <= MAX_POSITION_AGE_MINUTES) {
     const frame = createRouteFrame(inbound.origin, flight.origin);
-    const share = convertToTrackPoint(frame, position).alongKm / frame.lengthKm;
-    return {share: clampShare(share), note: 'Reported position, shown on the direct route'};
+    const fraction = convertToTrackPoint(frame, position).alongKm / frame.lengthKm;
+    return {
+      fraction: clampFraction(fraction),
+      note: 'Reported position, shown on the direct route',
+    };
   }
   const elapsedMinutes = Math.max(0, countMinutesBetween(departureAt, nowMs));
-  const share = elapsedMinutes / (elapsedMinutes + countMinutesBetween(nowMs, arrivalAt));
-  return {share, note: 'Estimated position, based on the flight’s times'};
+  const fraction = elapsedMinutes / (elapsedMinutes + countMinutesBetween(nowMs, arrivalAt));
+  return {fraction, note: 'Estimated position, based on the flight’s times'};
 }
 
 /** Null when nothing says where the aircraft is. */
@@ -94,10 +98,10 @@ export function locateInboundAircraft(
 ): InboundPosition | null {
   const {status} = inbound;
   if (status === 'landed') {
-    return {share: 1};
+    return {fraction: 1};
   }
   if (status === 'cancelled' || status === 'diverted' || nowMs >= Date.parse(inbound.arrivalAt)) {
     return null;
   }
-  return status === 'airborne' ? locateAirborneAircraft(inbound, flight, nowMs) : {share: 0};
+  return status === 'airborne' ? locateAirborneAircraft(inbound, flight, nowMs) : {fraction: 0};
 }

@@ -24,7 +24,8 @@ describe.each([
   ['cancelled', {status: 'cancelled', forecastState: 'cancelled'}],
   ['past', {status: 'landed'}],
   ['unknownAirport', {status: 'diverted'}],
-  ['notOpen', {forecastState: 'notOpen'}],
+  ['notOpen', {forecastState: 'notOpen', forecastAvailableAt: '2027-07-23T11:20:00Z'}],
+  ['notDownloaded', {forecastState: 'notOpen'}],
   ['building', {forecastState: 'building'}],
   ['unavailable', {forecastState: 'ready'}],
 ])('missing weather reason %s', (reason, overrides) => {

@@ -1,19 +1,17 @@
 // The sentences of the Arrival tab.
 import type {FlightSummary} from 'types/generated/api';
+import type {TitledText} from 'types/text';
 import {getLocalTime} from 'utils/addFlight/localTime';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
-import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
-import {formatTimeBeside, isArrivalAirportUnknown, type TitledText} from 'utils/status/statusText';
 import {
-  countMinutesBetween,
-  formatAirportTime,
-  formatCalendarDate,
-  formatDuration,
-  getAirportDate,
-} from 'utils/time';
+  formatAvailability,
+  getMissingForecastReason,
+  type MissingForecastReason,
+} from 'utils/forecast/missingForecast';
+import {formatTimeBeside, isArrivalAirportUnknown} from 'utils/status/statusText';
+import {countMinutesBetween, formatAirportTime, formatDuration, getAirportDate} from 'utils/time';
 
-export type MissingWeatherReason =
-  'cancelled' | 'unknownAirport' | 'past' | 'notOpen' | 'building' | 'unavailable';
+export type MissingWeatherReason = MissingForecastReason | 'unknownAirport';
 
 const TEXT_BY_REASON: Record<Exclude<MissingWeatherReason, 'notOpen'>, TitledText> = {
   cancelled: {
@@ -27,6 +25,10 @@ const TEXT_BY_REASON: Record<Exclude<MissingWeatherReason, 'notOpen'>, TitledTex
   past: {
     title: 'No weather for this past flight',
     text: 'We don’t have a forecast saved for this arrival.',
+  },
+  notDownloaded: {
+    title: 'The weather isn’t on this phone yet',
+    text: 'It opened after this flight was last updated, and needs a connection to download.',
   },
   building: {
     title: 'Getting the arrival weather',
@@ -42,19 +44,8 @@ export function getMissingWeatherReason(
   flight: FlightSummary,
   nowMs: number,
 ): MissingWeatherReason {
-  const {status, forecastState} = flight;
-  if (status === 'cancelled') {
-    return status;
-  }
-  if (isPastFlight(flight, nowMs)) {
-    return 'past';
-  }
-  if (isArrivalAirportUnknown(flight)) {
-    return 'unknownAirport';
-  }
-  return forecastState === 'notOpen' || forecastState === 'building'
-    ? forecastState
-    : 'unavailable';
+  const reason = getMissingForecastReason(flight, nowMs);
+  return reason !== 'past' && isArrivalAirportUnknown(flight) ? 'unknownAirport' : reason;
 }
 
 export function describeMissingWeather(
@@ -64,12 +55,10 @@ export function describeMissingWeather(
   if (reason !== 'notOpen') {
     return TEXT_BY_REASON[reason];
   }
-  const {city, timeZone} = flight.origin;
-  const date = formatCalendarDate(getAirportDate(flight.forecastAvailableAt, timeZone));
-  const time = formatAirportTime(flight.forecastAvailableAt, timeZone);
+  const {date, time} = formatAvailability(flight);
   return {
-    title: `Weather available from ${date.replaceAll(' ', '\u00A0')}`,
-    text: `It opens at ${time} in ${city}, together with your turbulence forecast.`,
+    title: `Weather available from ${date}`,
+    text: `It opens at ${time}, together with your turbulence forecast.`,
   };
 }
 

@@ -1,6 +1,6 @@
 // Airport weather in the user's units.
 import type {Airport, AirportWeather, Units} from 'types/generated/api';
-import type {LabeledValue} from 'utils/status/statusText';
+import type {LabeledValue} from 'types/text';
 import {formatAirportTime, HOUR_MS} from 'utils/time';
 import {convertDistance, DISTANCE_UNITS, formatAltitude, formatSpeed} from 'utils/units';
 

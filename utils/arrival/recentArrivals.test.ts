@@ -2,8 +2,8 @@ import {createRecentArrivals} from 'test/factories/proDetails';
 import {
   createArrivalBar,
   formatArrivalsPeriod,
+  formatChartCaption,
   summarizeArrivals,
-  writeChartCaption,
 } from 'utils/arrival/recentArrivals';
 
 test('counts early arrivals and delays up to 15 min as punctual', () => {
@@ -22,7 +22,7 @@ test.each([
 });
 
 test('gives the exact delay of a truncated bar in the caption', () => {
-  expect(writeChartCaption(createRecentArrivals([22, 185]))).toBe(
+  expect(formatChartCaption(createRecentArrivals([22, 185]))).toBe(
     'Minutes late (+) or early (−). Jul 6: 3 h 5 min late.',
   );
 });

@@ -66,8 +66,8 @@ export function describeArrival(arrival: RecentArrival): string {
   return `${formatArrivalDate(arrival)}: ${delayMinutes === 0 ? 'on time' : shift}`;
 }
 
-/** The legend, followed by the exact value of each bar that is cut short. */
-export function writeChartCaption(arrivals: RecentArrival[]): string {
+/** The legend, followed by the exact value of each bar that is truncated. */
+export function formatChartCaption(arrivals: RecentArrival[]): string {
   const outliers = arrivals.filter(arrival => createArrivalBar(arrival).isTruncated);
   return `${['Minutes late (+) or early (−)', ...outliers.map(describeArrival)].join('. ')}.`;
 }

@@ -72,10 +72,13 @@ export function describeProfile(forecast: Forecast): string {
   return `Chart of the flight from takeoff to landing: ${totals.join(', ')}.${storms}`;
 }
 
+export function describeModelRun(modelRunAt: string, nowMs: number): string {
+  return `Weather model run ${formatDeviceTime(modelRunAt, nowMs)}`;
+}
+
 export function listFooterNotes({modelRunAt, builtAt}: Forecast, nowMs: number): string[] {
-  const modelTime = formatDeviceTime(modelRunAt, nowMs);
   return [
-    `Weather model run ${modelTime} · updated ${formatDeviceTime(builtAt, nowMs)}`,
+    `${describeModelRun(modelRunAt, nowMs)} · updated ${formatDeviceTime(builtAt, nowMs)}`,
     'This forecast follows the direct route; real routes bend.',
   ];
 }
@@ -83,15 +86,15 @@ export function listFooterNotes({modelRunAt, builtAt}: Forecast, nowMs: number):
 /** Says that the forecast is for a past flight or from an older run. Null when it is current. */
 export function describeForecastAge(
   flight: FlightSummary,
-  forecast: Forecast,
+  modelRunAt: string,
   nowMs: number,
 ): string | null {
   if (isPastFlight(flight, nowMs)) {
-    const opening = flight.status === 'landed' ? 'This flight has landed' : 'This is a past flight';
-    return `${opening}. Here is the last forecast we made for it.`;
+    const prefix = flight.status === 'landed' ? 'This flight has landed' : 'This is a past flight';
+    return `${prefix}. Here is the last forecast we made for it.`;
   }
   if (flight.forecastState === 'outdated') {
-    const modelTime = formatDeviceTime(forecast.modelRunAt, nowMs);
+    const modelTime = formatDeviceTime(modelRunAt, nowMs);
     return `Newer weather data hasn’t arrived, so this forecast is from the model run of ${modelTime}.`;
   }
   return null;

@@ -81,17 +81,17 @@ export function layOutAxisLabels(
     return createLabel(formatDuration(minute), x, width, fontScale);
   }
 
-  function hasRoom(tick: ChartLabel): boolean {
+  function canAddTick(tick: ChartLabel): boolean {
     return !labels.some(label => isOverlapping(label, tick.x, tick.width));
   }
 
   const stepMinutes =
     TICK_STEPS_MINUTES.find(
-      step => airborneMinutes / step <= MAX_TICK_INTERVAL_COUNT && hasRoom(createTick(step)),
+      step => airborneMinutes / step <= MAX_TICK_INTERVAL_COUNT && canAddTick(createTick(step)),
     ) ?? Infinity;
   for (let minute = stepMinutes; minute < airborneMinutes; minute += stepMinutes) {
     const tick = createTick(minute);
-    if (hasRoom(tick)) {
+    if (canAddTick(tick)) {
       labels.push(tick);
     }
   }

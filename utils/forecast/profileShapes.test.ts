@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createBandedForecast, FORECAST_ARBITRARY} from 'test/factories/forecastBands';
-import {buildProfileShapes, CRUISE_Y} from 'utils/forecast/profileShapes';
+import {buildProfileShapes, computePitchDeg, CRUISE_Y} from 'utils/forecast/profileShapes';
 
 function parseCoordinates(path) {
   return path
@@ -30,6 +30,17 @@ test('the wave amplitude does not depend on the duration', () => {
   expect(measureControlOffset('light', 2)).toBe(measureControlOffset('light', 800));
 });
 
+test('a patch on the climb has as many half waves as one of the same duration in cruise', () => {
+  const forecast = createBandedForecast([
+    ['light', 10],
+    ['smooth', 100],
+    ['light', 10],
+    ['smooth', 180],
+  ]);
+  const [climb, , cruise] = buildProfileShapes(forecast, 326).sections;
+  expect(climb.linePath.match(/Q/g)).toEqual(cruise.linePath.match(/Q/g));
+});
+
 test('each section starts where the previous one ends', () => {
   const property = fc.property(FORECAST_ARBITRARY, forecast => {
     const {sections} = buildProfileShapes(forecast, 326);
@@ -40,4 +51,13 @@ test('each section starts where the previous one ends', () => {
     );
   });
   fc.assert(property, {seed: 1});
+});
+
+test.each([
+  ['climb', 35, 10],
+  ['cruise', 0, 160],
+  ['descent', 0, 315],
+])('the pitch of the plane in the %s is %i degrees', (_, expectedDeg, x) => {
+  const {altitudeLine} = buildProfileShapes(createBandedForecast([['smooth', 300]]), 326);
+  expect(computePitchDeg(altitudeLine, x)).toBe(expectedDeg);
 });

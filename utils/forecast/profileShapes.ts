@@ -8,7 +8,8 @@ export const GROUND_Y = 92;
 const SIDE_MARGIN = 6;
 const HALF_WAVELENGTH = 5;
 const RAMP_STEP_COUNT = 6;
-/** Terrain has one scale on every flight, so that it does not loom over a low one. */
+const MAX_PITCH_DEG = 35;
+/** Terrain has one scale on every flight, so that a low cruise altitude does not enlarge it. */
 const TERRAIN_SCALE_FT = 40_000;
 const WAVE_AMPLITUDES: Record<Intensity, number> = {smooth: 0, light: 1.6, moderate: 3.6, rough: 6};
 
@@ -33,24 +34,23 @@ export function convertMinuteToX(minute: number, forecast: Forecast, width: numb
   return SIDE_MARGIN + (minute / forecast.airborneMinutes) * (width - 2 * SIDE_MARGIN);
 }
 
-function convertHeightShareToY(share: number): number {
-  return GROUND_Y - Math.max(share, 0) * (GROUND_Y - CRUISE_Y);
+function convertHeightShareToY(fraction: number): number {
+  return GROUND_Y - Math.max(fraction, 0) * (GROUND_Y - CRUISE_Y);
 }
 
-/** The point of `line` at `position`, where `positions` holds an ascending value per vertex. */
-function interpolatePoint(line: Point[], positions: number[], position: number): Point {
-  const foundIndex = positions.findIndex(value => value >= position);
-  const index = Math.max(1, foundIndex < 0 ? line.length - 1 : foundIndex);
-  const [start = {x: 0, y: GROUND_Y}, end = start] = line.slice(index - 1, index + 1);
-  const [startPosition = 0, endPosition = 0] = positions.slice(index - 1, index + 1);
-  const share =
-    endPosition > startPosition ? (position - startPosition) / (endPosition - startPosition) : 0;
-  return {x: start.x + share * (end.x - start.x), y: start.y + share * (end.y - start.y)};
-}
-
+/** The point of `line` at `x`. The vertices of `line` ascend in x. */
 export function findPointAtX(line: Point[], x: number): Point {
-  const positions = line.map(point => point.x);
-  return interpolatePoint(line, positions, x);
+  const foundIndex = line.findIndex(point => point.x >= x);
+  const index = Math.max(1, foundIndex < 0 ? line.length - 1 : foundIndex);
+  const [start = {x, y: GROUND_Y}, end = start] = line.slice(index - 1, index + 1);
+  const fraction = end.x > start.x ? (x - start.x) / (end.x - start.x) : 0;
+  return {x, y: start.y + fraction * (end.y - start.y)};
+}
+
+/** The upward angle of the plane at `x`. It follows the climb, and is level in the descent. */
+export function computePitchDeg(line: Point[], x: number): number {
+  const slope = findPointAtX(line, x).y - findPointAtX(line, x + 1).y;
+  return Math.min(Math.max((Math.atan(slope) * 180) / Math.PI, 0), MAX_PITCH_DEG);
 }
 
 function buildAltitudeLine(forecast: Forecast, width: number, groundFt: number): Point[] {
@@ -62,12 +62,12 @@ function buildAltitudeLine(forecast: Forecast, width: number, groundFt: number):
     const climbFt = altitude - (altitudeFt[index - 1] ?? altitude);
     const stepCount = climbFt === 0 ? 1 : RAMP_STEP_COUNT;
     return Array.from({length: stepCount}, (_, stepIndex) => {
-      const remainingShare = 1 - (stepIndex + 1) / stepCount;
-      const heightShare = (altitude - remainingShare * climbFt - groundFt) / rangeFt;
+      const remainingFraction = 1 - (stepIndex + 1) / stepCount;
+      const heightFraction = (altitude - remainingFraction * climbFt - groundFt) / rangeFt;
       return {
-        x: convertMinuteToX(minute - remainingShare * durationMinutes, forecast, width),
+        x: convertMinuteToX(minute - remainingFraction * durationMinutes, forecast, width),
         // The sine rounds the top of the climb and of the descent.
-        y: convertHeightShareToY(Math.sin((heightShare * Math.PI) / 2)),
+        y: convertHeightShareToY(Math.sin((heightFraction * Math.PI) / 2)),
       };
     });
   });
@@ -90,31 +90,22 @@ function buildAreaPath(line: Point[]): string {
   return `${buildLinePath(line)}V${GROUND_Y}H${(line[0]?.x ?? 0).toFixed(1)}Z`;
 }
 
-function measureDistances(line: Point[]): number[] {
-  let distance = 0;
-  return line.map((point, index) => {
-    const previous = line[index - 1] ?? point;
-    distance += Math.hypot(point.x - previous.x, point.y - previous.y);
-    return distance;
-  });
-}
-
-/** A wave along `line` with a whole number of half waves, so that it joins its neighbors. */
+/**
+ * A wave along `line` with a whole number of half waves, so that it joins its neighbors. Its
+ * wavelength is horizontal and its offset vertical, so a steep climb has no more waves than cruise.
+ */
 function buildWavePath(line: Point[], amplitude: number): string {
-  const distances = measureDistances(line);
-  const length = distances.at(-1) ?? 0;
-  const halfWaveCount = Math.max(1, Math.round(length / HALF_WAVELENGTH));
-  let start = interpolatePoint(line, distances, 0);
+  const startX = line[0]?.x ?? 0;
+  const width = (line.at(-1)?.x ?? 0) - startX;
+  const halfWaveCount = Math.max(1, Math.round(width / HALF_WAVELENGTH));
+  let start = findPointAtX(line, startX);
   let path = `M${formatPoint(start)}`;
   for (let index = 1; index <= halfWaveCount; index++) {
-    const end = interpolatePoint(line, distances, (length * index) / halfWaveCount);
-    const angle = Math.atan2(end.y - start.y, end.x - start.x);
-    // A quadratic curve reaches half of the offset of its control point.
-    const offset = 2 * amplitude * (index % 2 === 1 ? -1 : 1);
-    const control = {
-      x: (start.x + end.x) / 2 - offset * Math.sin(angle),
-      y: (start.y + end.y) / 2 + offset * Math.cos(angle),
-    };
+    const end = findPointAtX(line, startX + (width * index) / halfWaveCount);
+    const middle = findPointAtX(line, (start.x + end.x) / 2);
+    const peakY = middle.y + (index % 2 === 1 ? -amplitude : amplitude);
+    // This control point makes the quadratic curve pass through `peakY` at its middle.
+    const control = {x: middle.x, y: 2 * peakY - (start.y + end.y) / 2};
     path += `Q${formatPoint(control)} ${formatPoint(end)}`;
     start = end;
   }

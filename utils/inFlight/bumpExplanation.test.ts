@@ -11,7 +11,7 @@ test.each([
     'wind over mountains. Expect moderate bumps for about 10 minutes',
   ],
   [110, 'Bumps were forecast near here', 'the moderate patch, a little late'],
-  [305, 'We have no forecast for these bumps', 'unknown'],
+  [305, 'Bumps are common late in a flight', 'unknown'],
 ])('bumps at minute %i are explained as "%s"', (elapsedMinutes, headline, expectedPhrase) => {
   expect(explainBumps(createForecast(), elapsedMinutes)).toEqual({
     headline,

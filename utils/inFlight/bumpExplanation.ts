@@ -5,9 +5,9 @@ import {RULES} from 'types/generated/rules';
 import {countMinutes, isBumpy} from 'utils/forecast/forecastPeriods';
 import {
   describeRide,
+  formatApproximateDuration,
   listRemainingPeriods,
   type RideOutlook,
-  spellApproximateDuration,
 } from 'utils/inFlight/inFlightText';
 
 /** A patch this near in time can be the one that is felt, since the timeline is an estimate. */
@@ -19,6 +19,11 @@ export const CREW_RESPONSE_TEXT =
 const UNKNOWN_BUMPS: RideOutlook = {
   headline: 'We have no forecast for these bumps',
   text: 'Their cause and length are unknown to us. Most patches pass within minutes, and some last longer.',
+};
+
+const POST_FORECAST_BUMPS: RideOutlook = {
+  headline: 'Bumps are common late in a flight',
+  text: 'Our forecast has ended, so their cause is unknown. Lower down, wind and rising warm air often make the last minutes bumpy.',
 };
 
 const UNFORECAST_BUMPS: RideOutlook = {
@@ -41,6 +46,9 @@ function describeCause({causeText}: Segment): string {
 
 /** The answer to "It’s bumpy now". */
 export function explainBumps(forecast: Forecast | null, elapsedMinutes: number): RideOutlook {
+  if (forecast && elapsedMinutes >= forecast.airborneMinutes) {
+    return POST_FORECAST_BUMPS;
+  }
   const current = forecast && listRemainingPeriods(forecast, elapsedMinutes)[0];
   if (!forecast || !current?.intensity) {
     return UNKNOWN_BUMPS;
@@ -57,7 +65,7 @@ export function explainBumps(forecast: Forecast | null, elapsedMinutes: number):
     return UNFORECAST_BUMPS;
   }
   const timing = patch.startMin > elapsedMinutes ? 'early' : 'late';
-  const duration = spellApproximateDuration(countMinutes(patch));
+  const duration = formatApproximateDuration(countMinutes(patch));
   return {
     headline: 'Bumps were forecast near here',
     text: `This may be the ${patch.intensity} patch, a little ${timing}. ${describeCause(patch)} It was forecast to last ${duration}.`,

@@ -9,7 +9,7 @@ import {
   describePosition,
   describeRide,
   describeStart,
-  spellApproximateDuration,
+  formatApproximateDuration,
 } from 'utils/inFlight/inFlightText';
 import {describeNextStorm} from 'utils/inFlight/nextStormText';
 
@@ -42,8 +42,8 @@ test.each([
   [33, 'about 35 minutes'],
   [59, 'about 1 h'],
   [81, 'about 1 h 20 min'],
-])('%i min is spelled "%s"', (minutes, expectedText) => {
-  expect(spellApproximateDuration(minutes)).toBe(expectedText);
+])('%i min is formatted as "%s"', (minutes, expectedText) => {
+  expect(formatApproximateDuration(minutes)).toBe(expectedText);
 });
 
 test.each([

@@ -31,7 +31,7 @@ export interface RideOutlook {
 }
 
 /** "about a minute", "about 12 minutes" or "about 1 h 20 min". */
-export function spellApproximateDuration(minutes: number): string {
+export function formatApproximateDuration(minutes: number): string {
   const stepMinutes = minutes > MAX_EXACT_MINUTES ? ROUNDING_STEP_MINUTES : 1;
   const roundedMinutes = Math.round(minutes / stepMinutes) * stepMinutes;
   if (roundedMinutes <= 1) {
@@ -49,8 +49,8 @@ export function listRemainingPeriods(forecast: Forecast, elapsedMinutes: number)
   return listPeriods(forecast).filter(period => period.endMin > elapsedMinutes);
 }
 
-/** What comes after a bumpy patch. It names the strongest bumps before the next calm or gap. */
-function describeSequel(followingGroups: PeriodGroup[]): string {
+/** What comes after a bumpy patch. It names the strongest bumps before smooth air or a gap. */
+function describeFollowingGroups(followingGroups: PeriodGroup[]): string {
   const [next] = followingGroups;
   if (!next) {
     return 'That lasts until landing.';
@@ -58,7 +58,7 @@ function describeSequel(followingGroups: PeriodGroup[]): string {
   if (next.intensity === null) {
     return 'We have no forecast for the part after that.';
   }
-  const duration = spellApproximateDuration(countMinutes(next));
+  const duration = formatApproximateDuration(countMinutes(next));
   if (next.intensity === 'smooth') {
     return followingGroups.length === 1
       ? 'Then smooth to landing.'
@@ -69,29 +69,29 @@ function describeSequel(followingGroups: PeriodGroup[]): string {
     next.intensity !== 'rough' &&
     followingGroups.some(group => group.intensity === 'rough' && group.startMin < endMin);
   const isSmoothAfter = followingGroups[1]?.intensity === 'smooth';
-  const ending = isRoughLater ? ', with rough air later' : '';
-  return `Then ${INTENSITY_NOUNS[next.intensity]} for ${duration}${isSmoothAfter ? ', and smooth after that' : ending}.`;
+  const suffix = isRoughLater ? ', with rough air later' : '';
+  return `Then ${INTENSITY_NOUNS[next.intensity]} for ${duration}${isSmoothAfter ? ', and smooth after that' : suffix}.`;
 }
 
 /** The first bumpy patch of `groups`: how long, why, and what follows. Empty without one. */
-function describeNextPatch(groups: PeriodGroup[], opening = ''): string {
+function describeNextPatch(groups: PeriodGroup[], prefix = ''): string {
   const index = groups.findIndex(isBumpy);
   const patch = groups[index];
   const segment = patch?.periods[0];
   if (!patch || !segment?.intensity) {
     return '';
   }
-  const duration = spellApproximateDuration(countMinutes(patch));
+  const duration = formatApproximateDuration(countMinutes(patch));
   const cause = segment.causeText === null ? '' : `, from ${segment.causeText}`;
   return joinSentences(
-    capitalizeText(`${opening}${INTENSITY_NOUNS[segment.intensity]} for ${duration}${cause}.`),
-    describeSequel(groups.slice(index + 1)),
+    capitalizeText(`${prefix}${INTENSITY_NOUNS[segment.intensity]} for ${duration}${cause}.`),
+    describeFollowingGroups(groups.slice(index + 1)),
   );
 }
 
 function describeSmoothAir(remainingMinutes: number, laterGroups: PeriodGroup[]): RideOutlook {
   const [next] = laterGroups;
-  const remaining = spellApproximateDuration(remainingMinutes);
+  const remaining = formatApproximateDuration(remainingMinutes);
   if (!next) {
     return {
       headline: 'Looking smooth from here to landing',
@@ -106,7 +106,7 @@ function describeSmoothAir(remainingMinutes: number, laterGroups: PeriodGroup[])
   if (isBumpy(next)) {
     return {headline, text: describeNextPatch(laterGroups, 'Next, ')};
   }
-  const gapText = `After that, we have no forecast for ${spellApproximateDuration(countMinutes(next))}.`;
+  const gapText = `After that, we have no forecast for ${formatApproximateDuration(countMinutes(next))}.`;
   return {headline, text: joinSentences(gapText, describeNextPatch(laterGroups, 'Later, '))};
 }
 
@@ -115,7 +115,7 @@ function describeGap(remainingMinutes: number, laterGroups: PeriodGroup[]): Ride
     headline: 'No forecast for this part of the flight',
     text: joinSentences(
       laterGroups.length > 0
-        ? `How it will feel is unknown for ${spellApproximateDuration(remainingMinutes)}.`
+        ? `How it will feel is unknown for ${formatApproximateDuration(remainingMinutes)}.`
         : 'How it will feel is unknown from here to landing.',
       describeNextPatch(laterGroups, 'Later, '),
     ),
@@ -142,8 +142,8 @@ export function describeRide(forecast: Forecast, elapsedMinutes: number): RideOu
   }
   const subject = capitalizeText(INTENSITY_NOUNS[current.intensity]);
   return {
-    headline: `${subject} for ${spellApproximateDuration(remainingMinutes)}`,
-    text: describeSequel(laterGroups),
+    headline: `${subject} for ${formatApproximateDuration(remainingMinutes)}`,
+    text: describeFollowingGroups(laterGroups),
   };
 }
 
@@ -153,7 +153,7 @@ export function describeStart(forecast: Forecast, takeoff: Takeoff, timeZone: st
   return {
     headline: `Takeoff expected around ${formatAirportTime(takeoff.atMs, timeZone)}`,
     text: first?.intensity
-      ? `The flight should begin with ${spellApproximateDuration(countMinutes(first))} of ${INTENSITY_NOUNS[first.intensity]}.`
+      ? `The flight should begin with ${formatApproximateDuration(countMinutes(first))} of ${INTENSITY_NOUNS[first.intensity]}.`
       : 'We have no forecast for the start of the flight.',
   };
 }

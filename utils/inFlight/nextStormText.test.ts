@@ -26,3 +26,17 @@ test.each([
 ])('a forecast with %j does not read as no storms', (overrides, expectedPhrase) => {
   expect(describeNextStorm(createForecast(overrides), 30, 'metric')).toContain(expectedPhrase);
 });
+
+test.each([
+  [{isStormCoveragePartial: true}, 'covers only part'],
+  [{stormAdvisories: [{startMin: 20, endMin: 100}]}, 'Before it, you pass an area'],
+])('a distant storm with %j does not read as none before it', (overrides, expectedPhrase) => {
+  const forecast = createForecast({storms: [createStorm()], ...overrides});
+  expect(describeNextStorm(forecast, 30, 'metric')).toContain(expectedPhrase);
+});
+
+test('an advisory after the next storm is not mentioned', () => {
+  const stormAdvisories = [{startMin: 250, endMin: 280}];
+  const forecast = createForecast({storms: [createStorm()], stormAdvisories});
+  expect(describeNextStorm(forecast, 30, 'metric')).not.toContain('tracked');
+});

@@ -1,6 +1,8 @@
 import type {Forecast, StormProximity, Units} from 'types/generated/api';
-import {joinSentences, spellApproximateDuration} from 'utils/inFlight/inFlightText';
+import {formatApproximateDuration, joinSentences} from 'utils/inFlight/inFlightText';
 import {describeStormPosition} from 'utils/storms/stormText';
+
+const PARTIAL_COVERAGE_TEXT = 'Storm information covers only part of this flight.';
 
 /** Of the storms near the plane, the closest that is still ahead. Else the next along the route. */
 function findNextStorm(
@@ -16,7 +18,7 @@ function findNextStorm(
 
 function describeStormAhead(storm: StormProximity, elapsedMinutes: number, units: Units): string {
   const minutesAway = storm.atMin - elapsedMinutes;
-  const timing = minutesAway < 1 ? 'around now' : `in ${spellApproximateDuration(minutesAway)}`;
+  const timing = minutesAway < 1 ? 'around now' : `in ${formatApproximateDuration(minutesAway)}`;
   return joinSentences(
     `Next storm ${timing}, ${describeStormPosition(storm, units)}.`,
     storm.routingNote,
@@ -31,17 +33,25 @@ export function describeNextStorm(
 ): string {
   const {storms, stormAdvisories, isStormCoveragePartial} = forecast;
   const nextStorm = findNextStorm(storms ?? [], elapsedMinutes);
+  const advisoriesAhead = (stormAdvisories ?? []).filter(({endMin}) => endMin >= elapsedMinutes);
   if (nextStorm) {
-    return describeStormAhead(nextStorm, elapsedMinutes, units);
+    // Without these notes, "Next storm in 3 h" would imply that there is none before it.
+    return joinSentences(
+      describeStormAhead(nextStorm, elapsedMinutes, units),
+      advisoriesAhead.some(({startMin}) => Math.max(startMin, elapsedMinutes) < nextStorm.startMin)
+        ? 'Before it, you pass an area where storms are being tracked.'
+        : null,
+      isStormCoveragePartial ? PARTIAL_COVERAGE_TEXT : null,
+    );
   }
-  if (stormAdvisories?.some(advisory => advisory.endMin >= elapsedMinutes)) {
+  if (advisoriesAhead.length > 0) {
     return 'Storms are being tracked in an area along the rest of your route.';
   }
   if (storms === null) {
     return 'Storm information isn’t available for this flight.';
   }
   if (isStormCoveragePartial) {
-    return 'Storm information covers only part of this flight.';
+    return PARTIAL_COVERAGE_TEXT;
   }
   if (storms.some(storm => storm.endMin >= elapsedMinutes)) {
     return 'You should be leaving the last forecast storm behind.';

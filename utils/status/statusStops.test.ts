@@ -86,3 +86,9 @@ describe('describeArrivalStop', () => {
     );
   });
 });
+
+test('a changed gate is not highlighted after the departure', () => {
+  const flight = createFlight({status: 'departed', isGateDepChanged: true});
+  const {tiles} = describeDepartureStop(flight, Date.parse(flight.departureAt));
+  expect(tiles).toContainEqual({label: 'Gate', value: 'B4', isChanged: false});
+});

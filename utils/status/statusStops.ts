@@ -72,7 +72,7 @@ function describeStopTime(flight: FlightSummary, stop: StopRecord, nowMs: number
     : {time, timeKind: 'Scheduled'};
 }
 
-function isWhollyToday(flight: FlightSummary, nowMs: number): boolean {
+function areBothStopsToday(flight: FlightSummary, nowMs: number): boolean {
   const today = getAirportDate(nowMs, flight.origin.timeZone);
   return (
     getAirportDate(flight.departureAt, flight.origin.timeZone) === today &&
@@ -100,14 +100,19 @@ function describeStop(flight: FlightSummary, stop: StopRecord, nowMs: number): S
     return {...description, tiles: [createDateTile(stop.at, timeZone)]};
   }
   const date = formatCalendarDate(getAirportDate(stop.at, timeZone));
-  return {...description, date: isWhollyToday(flight, nowMs) ? undefined : date, tiles: stop.tiles};
+  return {
+    ...description,
+    date: areBothStopsToday(flight, nowMs) ? undefined : date,
+    tiles: stop.tiles,
+  };
 }
 
 export function describeDepartureStop(flight: FlightSummary, nowMs: number): StatusStop {
-  const isChanged = flight.isGateDepChanged;
+  const isAtGate = flight.status === 'scheduled' || flight.status === 'boarding';
+  const isChanged = flight.isGateDepChanged && isAtGate;
   const stop: StopRecord = {
     airport: flight.origin,
-    verb: flight.status === 'scheduled' || flight.status === 'boarding' ? 'Departs' : 'Departed',
+    verb: isAtGate ? 'Departs' : 'Departed',
     at: flight.departureAt,
     scheduledAt: flight.schedDep,
     hasEstimate: flight.estDep !== null,

@@ -1,5 +1,6 @@
 // The sentences of the Status tab.
 import type {FlightSummary} from 'types/generated/api';
+import type {TitledText} from 'types/text';
 import {getPhaseDetail} from 'utils/flights/flightCardStatus';
 import {type FlightPhase, getFlightPhase, type StatusChip} from 'utils/flights/flightPhase';
 import {joinWithDots} from 'utils/text';
@@ -17,16 +18,6 @@ import {
 const MAX_DURATION_MINUTES = 24 * 60;
 const OVERDUE_STATUS_MINUTES = 15;
 const RARELY_POLLED_PHASES: FlightPhase[] = ['upcoming', 'landed', 'cancelled'];
-
-export interface TitledText {
-  title: string;
-  text: string;
-}
-
-export interface LabeledValue {
-  value: string;
-  label: string;
-}
 
 /** True between the report of a diversion and the report of its airport. */
 export function isArrivalAirportUnknown({status, divertedTo}: FlightSummary): boolean {

@@ -1,8 +1,9 @@
 // The wording of each status event in the Pro timeline.
 import type {Tone} from 'theme/colors';
 import type {Airport, FlightSummary, TimelineEvent} from 'types/generated/api';
+import type {TitledText} from 'types/text';
 import {getArrivalAirport} from 'utils/flights/flightSummary';
-import {describeTimeShift, formatTimeBeside, type TitledText} from 'utils/status/statusText';
+import {describeTimeShift, formatTimeBeside} from 'utils/status/statusText';
 import {capitalizeText} from 'utils/text';
 
 interface EventText extends TitledText {

@@ -16,7 +16,7 @@ import {
 export const POINTS_PER_KM = 0.6;
 export const PIN_RADIUS = 9;
 
-const SYMBOL_RADIUS = 14;
+const SYMBOL_RADIUS = 17;
 const CROWDED_SYMBOL_RADIUS = 4;
 const TARGET_RADIUS = MIN_TOUCH_SIZE / 2;
 
@@ -28,7 +28,7 @@ export interface ChartCell {
   /** The aircraft at the closest pass. */
   routePoint: Point;
   nearestEdge: Point;
-  /** The center of a circle that touches `nearestEdge`. */
+  /** The center of a symbol of `radius` that touches `nearestEdge`. */
   center: Point;
   radius: number;
   /** True when the full-size symbol would overlap another. The cell is then a dot with no pin. */
@@ -65,11 +65,13 @@ function createCell(
   return {storm, routePoint, nearestEdge, center, radius, isCrowded: false};
 }
 
-/** Areas never overlap. The last one absorbs a remainder that is narrower than a touch target. */
+/** Areas never overlap. The last one includes a remainder that is narrower than a touch target. */
 function findZoomAreas(cells: ChartCell[], width: number): ZoomArea[] {
   const areas: ZoomArea[] = [];
   const crowdedCells = cells.filter(cell => cell.isCrowded);
-  for (const {center, storm} of crowdedCells.sort((a, b) => a.center[0] - b.center[0])) {
+  for (const {center, storm} of crowdedCells.sort(
+    (first, second) => first.center[0] - second.center[0],
+  )) {
     const area = areas.at(-1);
     if (area && center[0] <= area.right) {
       area.stormCount += 1;
@@ -90,9 +92,9 @@ export function computeOverviewLayout(
 ): ChartLayout {
   const storms = indexStorms(proximities);
   // A storm beyond an airport needs space past that end of the route line.
-  const overhangs = storms.map(storm => createCell(frame, storm, 0, SYMBOL_RADIUS).center[0]);
-  const originX = TARGET_RADIUS - Math.min(0, ...overhangs);
-  const destinationX = width - TARGET_RADIUS - Math.max(0, ...overhangs);
+  const centerOffsets = storms.map(storm => createCell(frame, storm, 0, SYMBOL_RADIUS).center[0]);
+  const originX = TARGET_RADIUS - Math.min(0, ...centerOffsets);
+  const destinationX = width - TARGET_RADIUS - Math.max(0, ...centerOffsets);
   const fullSizeCells = storms.map(storm => {
     const routeX = originX + (storm.alongTrackKm / frame.lengthKm) * (destinationX - originX);
     return createCell(frame, storm, routeX, SYMBOL_RADIUS);

@@ -47,3 +47,9 @@ test('missing cloud tops and bumps are unknown', () => {
   const stats = listStormStats(createStorm({topAltitudeFt: null, nearbyIntensity: null}));
   expect(stats.map(stat => stat.value)).toEqual(['14 min', 'Unknown', 'Unknown']);
 });
+
+test('the clock time of a diverted flight is that of the new airport', () => {
+  const flight = createFlight({divertedTo: BOS});
+  const {title} = describeClockTime(createStorm(), flight, TAKEOFF_MS, 'metric');
+  expect(title).toBe('Around 7:10 PM Boston time');
+});

@@ -8,14 +8,11 @@ import type {
   Units,
 } from 'types/generated/api';
 import {RULES} from 'types/generated/rules';
+import type {LabeledValue, TitledText} from 'types/text';
+import {getArrivalAirport} from 'utils/flights/flightSummary';
 import {describeStormPosition, isOnRoute, ROUTING_TEXT} from 'utils/storms/stormText';
 import {formatAirportTime, formatDuration, MINUTE_MS} from 'utils/time';
 import {formatAltitude, formatDistance} from 'utils/units';
-
-interface Explanation {
-  title: string;
-  text: string;
-}
 
 const CLOUD_TOP_STEP_FT = 1000;
 
@@ -27,7 +24,7 @@ const AIRPORT_TEXTS: Record<AirportRole, string> = {
 };
 
 /** What crews usually do about a storm at this distance. */
-export function describeCrewResponse(storm: StormProximity): Explanation {
+export function describeCrewResponse(storm: StormProximity): TitledText {
   if (storm.atAirport) {
     return {title: ROUTING_TEXT, text: AIRPORT_TEXTS[storm.atAirport]};
   }
@@ -52,10 +49,12 @@ export function describeCrewResponse(storm: StormProximity): Explanation {
 /** The time of the closest pass, on the nearer airport's clock first, and the time spent nearby. */
 export function describeClockTime(
   storm: StormProximity,
-  {origin, destination, distanceKm}: FlightSummary,
+  flight: FlightSummary,
   takeoffMs: number,
   units: Units,
-): Explanation {
+): TitledText {
+  const {origin, distanceKm} = flight;
+  const destination = getArrivalAirport(flight);
   const passingMs = takeoffMs + storm.atMin * MINUTE_MS;
   const [nearer, farther] =
     storm.alongTrackKm <= distanceKm / 2 ? [origin, destination] : [destination, origin];
@@ -79,7 +78,7 @@ function formatCloudTop(altitudeFt: number | null): string {
     : formatAltitude(Math.round(altitudeFt / CLOUD_TOP_STEP_FT) * CLOUD_TOP_STEP_FT);
 }
 
-export function listStormStats(storm: StormProximity): Record<'value' | 'label', string>[] {
+export function listStormStats(storm: StormProximity): LabeledValue[] {
   const {topAltitudeFt, nearbyIntensity} = storm;
   return [
     {value: formatNearbyDuration(storm), label: 'to pass it'},
@@ -93,7 +92,7 @@ export function listStormStats(storm: StormProximity): Record<'value' | 'label',
 }
 
 /** What follows the storm at `stormIndex`. */
-export function describeNextStorm(
+export function describeFollowingStorm(
   storms: StormProximity[],
   stormIndex: number,
   units: Units,
@@ -110,7 +109,7 @@ export function describeNextStorm(
 }
 
 /** For a storm index that `forecast` lacks. The same storm may still exist at a lower index. */
-export function explainMissingStorm(forecast: Forecast | null): Explanation {
+export function explainMissingStorm(forecast: Forecast | null): TitledText {
   return forecast?.storms && !forecast.isStormCoveragePartial
     ? {
         title: 'The forecast has been updated',

@@ -9,17 +9,16 @@ import {
   describeReportRelevance,
   explainMissingReports,
 } from 'utils/forecast/pilotReportText';
+import {describeAdvisory, explainAdvisories} from 'utils/storms/advisoryText';
 import {
   describeClockTime,
   describeCrewResponse,
-  describeNextStorm,
+  describeFollowingStorm,
   explainMissingStorm,
   listStormStats,
 } from 'utils/storms/stormDetailText';
 import {
-  describeAdvisory,
   describeStormChart,
-  explainAdvisories,
   explainEmptyStormList,
   summarizeStorms,
 } from 'utils/storms/stormSummaryText';
@@ -82,7 +81,7 @@ test('storm and advisory details follow the wording rules', () => {
       describeCrewResponse(storm),
       describeClockTime(storm, FLIGHT, NOW_MS, units),
       describeStormMotion(storm.motion, storm.routeSide, units),
-      describeNextStorm(forecast.storms, 0, units),
+      describeFollowingStorm(forecast.storms, 0, units),
       describeStormChart(forecast, units),
       describeAdvisory(createAdvisory(pass), forecast, FLIGHT.origin, units),
       ...listStormStats(storm),

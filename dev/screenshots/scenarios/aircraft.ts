@@ -3,11 +3,10 @@ import {
   captureTab,
   createTabScenario,
   MANUAL_LEG,
+  NEXT_DATE,
   stubDetail,
 } from 'dev/screenshots/flightTabActions';
 import type {Scenario} from 'dev/screenshots/previewDriver';
-
-const NEXT_DATE = '2027-07-16';
 
 export const SCENARIOS: Record<string, Scenario> = {
   inbound: async driver => {

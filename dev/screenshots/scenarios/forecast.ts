@@ -1,8 +1,8 @@
 import type {LegInput} from 'dev/devServer';
 import {createListedLeg, SAMPLE_DATE, SAMPLE_LEG} from 'dev/sampleLegs';
+import {captureTab, NEXT_DATE, runTasksAt, stubDetail} from 'dev/screenshots/flightTabActions';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 
-const NEXT_DATE = '2027-07-16';
 const SHORT_HOP: LegInput = {
   kind: 'manual',
   origin: 'SFO',
@@ -62,35 +62,45 @@ export const SCENARIOS: Record<string, Scenario> = {
   changed: async driver => {
     const flightId = await addFlight(driver);
     await driver.server.sendControl('weather/model-runs');
-    await driver.setTime('2027-07-15T16:45:00Z');
-    await driver.server.sendControl('periodic-tasks');
+    await runTasksAt(driver, '2027-07-15T16:45:00Z');
     await openFlight(driver, flightId);
     await driver.captureWholePage('forecast-changed');
   },
   outdated: async driver => {
     const flightId = await addFlight(driver);
     await driver.server.sendControl('weather', {mode: 'failing'});
-    await driver.setTime('2027-07-15T16:45:00Z');
-    await driver.server.sendControl('periodic-tasks');
+    await runTasksAt(driver, '2027-07-15T16:45:00Z');
     await openFlight(driver, flightId);
     await driver.captureScreen('forecast-outdated');
   },
   past: async driver => {
     const flightId = await addFlight(driver);
-    await driver.setTime('2027-07-16T03:00:00Z');
-    await driver.server.sendControl('periodic-tasks');
+    await runTasksAt(driver, '2027-07-16T03:00:00Z');
     await openFlight(driver, flightId);
     await driver.captureScreen('forecast-past');
   },
   building: async driver => {
     await driver.signInUser();
     const detail = await driver.addFlight(SAMPLE_LEG);
-    const flight = {...detail.flight, forecastState: 'building', forecastOverview: null};
-    await driver.page.route(`${driver.server.url}/flights/${flight.id}`, route =>
-      route.fulfill({json: {...detail, flight, forecast: null}}),
-    );
+    const flight = {...detail.flight, forecastState: 'building', forecastOverview: null} as const;
+    await stubDetail(driver, {...detail, flight, forecast: null});
     await openFlight(driver, flight.id);
     await driver.captureScreen('forecast-building');
+  },
+  longNames: async driver => {
+    await driver.signInUser('lifetime');
+    const detail = await driver.addFlight(createListedLeg('LH 9052', 'SFO', 'JFK'));
+    detail.flight.origin.city = 'Petropavlovsk-Kamchatsky';
+    detail.flight.destination.city = 'San Fernando del Valle de Catamarca';
+    await stubDetail(driver, detail);
+    await openFlight(driver, detail.flight.id);
+    await driver.captureScreen('forecast-long-names');
+    await driver.pressButton(/^Storm 1,/);
+    await driver.waitForText('cloud tops');
+    await driver.captureWholePage('storms-detail-long-names');
+    for (const tab of ['Status', 'Aircraft', 'Arrival'] as const) {
+      await captureTab(driver, detail, tab, 'long-names');
+    }
   },
   requestStates: async driver => {
     const flightId = await addFlight(driver);

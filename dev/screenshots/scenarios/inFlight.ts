@@ -1,5 +1,6 @@
 import type {LegInput} from 'dev/devServer';
 import {createListedLeg, SAMPLE_LEG} from 'dev/sampleLegs';
+import {MANUAL_LEG, runTasksAt} from 'dev/screenshots/flightTabActions';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 import {MINUTE_MS} from 'utils/time';
 
@@ -46,8 +47,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   reported: async driver => {
     await driver.signInUser();
     const {flight} = await driver.addFlight(SAMPLE_LEG);
-    await driver.setTime('2027-07-15T22:20:00Z');
-    await driver.server.sendControl('periodic-tasks');
+    await runTasksAt(driver, '2027-07-15T22:20:00Z');
     await driver.openPath(`flights/${flight.id}`);
     await driver.waitForText('Timed from takeoff');
     await driver.captureScreen('inFlight-reported-takeoff');
@@ -58,6 +58,19 @@ export const SCENARIOS: Record<string, Scenario> = {
     const openAtMinute = await cacheFlight(driver, createListedLeg('QF 12', 'LAX', 'SYD'));
     await openAtMinute(780);
     await driver.captureScreen('inFlight-gap');
+  },
+  manual: async driver => {
+    const openAtMinute = await cacheFlight(driver, MANUAL_LEG);
+    await openAtMinute(380);
+    await driver.captureScreen('inFlight-manual-past-estimate');
+  },
+  diverted: async driver => {
+    await driver.signInUser();
+    const {flight} = await driver.addFlight(createListedLeg('DL 882', 'ATL', 'LGA'));
+    await runTasksAt(driver, '2027-07-15T19:00:00Z');
+    await driver.openPath(`flights/${flight.id}`);
+    await driver.waitForText('Breathe with me');
+    await driver.captureScreen('inFlight-diverted');
   },
   noForecast: async driver => {
     const openAtMinute = await cacheFlight(driver, createListedLeg('EK 500', 'DXB', 'BOM'));

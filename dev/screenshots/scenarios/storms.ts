@@ -1,9 +1,9 @@
 import {createListedLeg, SAMPLE_LEG} from 'dev/sampleLegs';
+import {NEXT_DATE, stubDetail} from 'dev/screenshots/flightTabActions';
 import type {PreviewDriver, Scenario} from 'dev/screenshots/previewDriver';
 import type {FlightDetail, Forecast, ListedLegInput} from 'types/generated/api';
 import {convertToPosition, createRouteFrame} from 'utils/geometry/routeFrame';
 
-const NEXT_DATE = '2027-07-16';
 const ON_ROUTE_LEG = createListedLeg('MH 750', 'KUL', 'SGN', NEXT_DATE);
 const ONE_STORM_LEG = createListedLeg('AA 2210', 'DEN', 'DFW');
 
@@ -16,10 +16,7 @@ async function openFlight(
   const detail = await driver.addFlight(leg);
   const {flight, forecast} = detail;
   if (forecast && changeForecast) {
-    const json = {...detail, forecast: {...forecast, ...changeForecast(forecast)}};
-    await driver.page.route(`${driver.server.url}/flights/${flight.id}`, route =>
-      route.fulfill({json}),
-    );
+    await stubDetail(driver, {...detail, forecast: {...forecast, ...changeForecast(forecast)}});
   }
   await driver.openPath(`flights/${flight.id}`);
   return detail;

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from 'theme/colors';
 import {useIsLargeText} from 'theme/useFontScale';
-import type {TitledText} from 'utils/status/statusText';
+import type {TitledText} from 'types/text';
 
 interface NoticeCardProps extends TitledText {
   icon: IconName;

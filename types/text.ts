@@ -1,0 +1,9 @@
+export interface TitledText {
+  title: string;
+  text: string;
+}
+
+export interface LabeledValue {
+  value: string;
+  label: string;
+}
