@@ -5,12 +5,15 @@ import {ScrollPage} from 'components/core/ScrollPage';
 import {TabTitleBar} from 'components/core/TabTitleBar';
 import {LabeledInput} from 'components/form/LabeledInput';
 import {type ReactNode, useRef, useState} from 'react';
-import {Modal, StyleSheet, type TextInput, View} from 'react-native';
+import {Modal, Platform, StyleSheet, type TextInput, useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {PAGE_PADDING} from 'theme/metrics';
 import type {Airport} from 'types/generated/api';
 
 const MAX_SEARCH_TEXT_LENGTH = 100;
+// Android reports the keyboard of the app's window, and a modal is a separate window. So the
+// results reserve a keyboard's height instead of waiting for the event.
+const KEYBOARD_HEIGHT_FRACTION = 0.45;
 
 interface AirportSearchModalProps {
   title: string;
@@ -26,6 +29,7 @@ export function AirportSearchModal({
 }: AirportSearchModalProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const isMotionReduced = useReducedMotion();
+  const keyboardHeight = useWindowDimensions().height * KEYBOARD_HEIGHT_FRACTION;
   const [text, setText] = useState('');
   return (
     <Modal
@@ -53,7 +57,9 @@ export function AirportSearchModal({
             returnKeyType="search"
           />
         </View>
-        <ScrollPage keyboardDismissMode="on-drag">
+        <ScrollPage
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={Platform.OS === 'android' && {paddingBottom: keyboardHeight}}>
           <AirportResults text={text.trim()} onSelect={onSelect} />
         </ScrollPage>
       </ScreenFrame>

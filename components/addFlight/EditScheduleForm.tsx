@@ -13,12 +13,11 @@ import {type ReactNode, useEffect} from 'react';
 import {FormProvider} from 'react-hook-form';
 import type {FlightSummary} from 'types/generated/api';
 import {getSavedFormValues} from 'utils/addFlight/flightForms';
-import {formatFlightNumber} from 'utils/flights/flightSummary';
+import {formatFlightNumber, formatRouteCities, formatRouteCodes} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 
 /** Changes the date, times and altitude of a manual flight, then goes back. */
 export function EditScheduleForm({flight}: {flight: FlightSummary}): ReactNode {
-  const {origin, destination} = flight;
   const navigation = useRootNavigation();
   const update = useUpdateFlight(flight.id);
   const {form, today, arrival, estimatedCruiseFl, submitForm} = useScheduleForm({
@@ -39,11 +38,8 @@ export function EditScheduleForm({flight}: {flight: FlightSummary}): ReactNode {
         <RowCard>
           <ListRow
             leading={<IconTile icon="airplane" />}
-            title={`${origin.city} to ${destination.city}`}
-            subtitle={joinWithDots(
-              formatFlightNumber(flight),
-              `${origin.iata} to ${destination.iata}`,
-            )}
+            title={formatRouteCities(flight)}
+            subtitle={joinWithDots(formatFlightNumber(flight), formatRouteCodes(flight))}
           />
         </RowCard>
         <DepartureDayField today={today} />

@@ -1,11 +1,13 @@
 import {LegOptionCard} from 'components/addFlight/LegOptionCard';
 import {SectionHeading} from 'components/content/SectionHeading';
 import {useAddAndOpenFlight} from 'hooks/useAddAndOpenFlight';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {type ReactNode, useState} from 'react';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CARD_GAP, PAGE_PADDING} from 'theme/metrics';
 import type {LegOption} from 'types/generated/api';
+import {formatCount} from 'utils/units';
 
 function getLegKey({airlineCode, number, date, origin, destination}: LegOption): string {
   return [airlineCode, number, date, origin.icao, destination.icao].join();
@@ -18,15 +20,16 @@ interface LegOptionListProps {
   footer: ReactNode;
 }
 
-/** The scrolling page of the search: its fields, then the results. Picking a result adds it. */
+/** The scrolling page of the search: its fields, then the results. Selecting a result adds it. */
 export function LegOptionList({legs, header, footer}: LegOptionListProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + PAGE_PADDING;
   const addition = useAddAndOpenFlight();
-  const [pickedKey, setPickedKey] = useState<string | null>(null);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  useAnnouncement(legs.length > 0 ? `${formatCount(legs.length, 'flight')} found` : null);
 
   function addLeg(leg: LegOption): void {
     Keyboard.dismiss();
-    setPickedKey(getLegKey(leg));
+    setSelectedKey(getLegKey(leg));
     addition.mutate({
       leg: {
         kind: 'listed',
@@ -45,9 +48,9 @@ export function LegOptionList({legs, header, footer}: LegOptionListProps): React
       renderItem={({item: leg}) => (
         <LegOptionCard
           leg={leg}
-          isBusy={getLegKey(leg) === pickedKey && addition.isPending}
+          isBusy={getLegKey(leg) === selectedKey && addition.isPending}
           isDisabled={addition.isPending}
-          error={getLegKey(leg) === pickedKey ? addition.error : null}
+          error={getLegKey(leg) === selectedKey ? addition.error : null}
           onPress={() => addLeg(leg)}
         />
       )}

@@ -2,9 +2,10 @@ import {ActionButton} from 'components/content/ActionButton';
 import {IconTile} from 'components/content/IconTile';
 import {ListRow} from 'components/content/ListRow';
 import {SectionCard} from 'components/content/SectionCard';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {ConnectionError, getErrorText, hasErrorCode} from 'network/errors';
-import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 interface LegSearchFailureProps {
   error: Error;
@@ -26,10 +27,7 @@ export function LegSearchFailure({
     isNotFound && isRouteSearch
       ? 'We couldn’t find a nonstop flight — check the airports and date.'
       : getErrorText(error);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <SectionCard style={styles.card}>

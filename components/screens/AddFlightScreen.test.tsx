@@ -1,5 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {ERROR_TEXT, OFFLINE_TEXT} from 'content/errorText';
+import {AccessibilityInfo, Dimensions, Modal, Platform, ScrollView, StyleSheet} from 'react-native';
 import {LAX, SFO} from 'test/factories/airports';
 import {createFlightDetail} from 'test/factories/flights';
 import {createLegOption, searchAirports} from 'test/factories/legSearch';
@@ -41,6 +42,14 @@ describe('search by number', () => {
     await submitNumber('UA 523');
     expect(await screen.findAllByLabelText(/^UA 523 from/)).toHaveLength(2);
     expect(screen.getByText('Operated by SkyWest')).toBeVisible();
+  });
+
+  test('announces the result count to a screen reader', async () => {
+    await openSearch();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await submitNumber('UA 523');
+    await screen.findByLabelText(LEG_LABEL);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 flight found');
   });
 
   test('explains a malformed number without a request', async () => {
@@ -119,6 +128,15 @@ describe('search by route', () => {
     expect(await screen.findByText('No airport found')).toBeVisible();
   });
 
+  test('reserves the height of a keyboard below the airports on Android only', async () => {
+    await openSearch();
+    await pressControl('radio', 'Route');
+    await pressButton('From');
+    const {contentContainerStyle} = screen.UNSAFE_getByType(Modal).findByType(ScrollView).props;
+    const {paddingBottom} = StyleSheet.flatten(contentContainerStyle);
+    expect(paddingBottom > Dimensions.get('window').height / 3).toBe(Platform.OS === 'android');
+  });
+
   test('says when the airport search is offline', async () => {
     const {device} = await openSearch();
     await pressControl('radio', 'Route');
@@ -128,7 +146,7 @@ describe('search by route', () => {
   });
 });
 
-describe('picking a leg', () => {
+describe('selecting a leg', () => {
   test('opens a flight that was added before, above the list', async () => {
     await openSearch({'POST /flights': {detail: createFlightDetail(), isNew: false}});
     await submitNumber('UA 523');
@@ -151,4 +169,12 @@ test('without a flight source, the screen is the manual form', async () => {
   await openSearch({'GET /capabilities': {hasFlightSearch: false, hasStore: false}});
   expect(await screen.findByLabelText('Departure time')).toBeVisible();
   expect(screen.queryByLabelText(NUMBER_LABEL)).toBeNull();
+});
+
+test('offline on the first visit, says that adding needs a connection', async () => {
+  const {device} = await startWithStubApi('flights');
+  await screen.findByText('Add your first flight');
+  await device.setOnline(false);
+  await pressButton('Add flight');
+  expect(await screen.findByText(/^Adding a flight needs a connection/)).toBeVisible();
 });

@@ -1,10 +1,12 @@
 import {LegSearchForm} from 'components/addFlight/LegSearchForm';
 import {ManualFlightForm} from 'components/addFlight/ManualFlightForm';
+import {EmptyState} from 'components/content/EmptyState';
 import {RequestFallback} from 'components/content/RequestFallback';
 import {ScreenFrame} from 'components/core/ScreenFrame';
 import {ScrollPage} from 'components/core/ScrollPage';
 import {TopBar} from 'components/core/TopBar';
 import {useCapabilities} from 'hooks/useCapabilities';
+import {ConnectionError} from 'network/errors';
 import type {ReactNode} from 'react';
 import type {RootScreenProps} from 'routes';
 import type {FlightFormValues} from 'utils/addFlight/flightForms';
@@ -29,7 +31,16 @@ export function AddFlightScreen({navigation}: RootScreenProps<'AddFlight'>): Rea
       {hasFlightSearch === false && <ManualFlightForm />}
       {!query.data && (
         <ScrollPage>
-          <RequestFallback query={query} />
+          {query.error instanceof ConnectionError ? (
+            <EmptyState
+              icon="cloud-offline-outline"
+              title="You're offline"
+              text="Adding a flight needs a connection. Breathing and Learn work without one."
+              action={{label: 'Retry', onPress: () => void query.refetch()}}
+            />
+          ) : (
+            <RequestFallback query={query} />
+          )}
         </ScrollPage>
       )}
     </ScreenFrame>

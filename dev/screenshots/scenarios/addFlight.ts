@@ -20,6 +20,9 @@ async function chooseAirport(driver: PreviewDriver, field: RegExp, code: string)
 
 export const SCENARIOS: Record<string, Scenario> = {
   number: async driver => {
+    await driver.openPath('add', {isOnline: false});
+    await driver.waitForText('needs a connection');
+    await driver.captureScreen('addFlight-offline');
     await driver.openPath('add');
     await driver.waitForText('Find flight');
     await driver.captureScreen('addFlight-blank');
