@@ -9,6 +9,7 @@ import type {CardForecast, UnratedCardForecast} from 'utils/flights/flightCardFo
 
 const UNRATED_ICONS: Record<UnratedCardForecast['kind'], IconName> = {
   notOpen: 'time-outline',
+  notDownloaded: 'cloud-download-outline',
   building: 'hourglass-outline',
   unavailable: 'help-circle-outline',
 };

@@ -13,7 +13,7 @@ import {
   getAirportDate,
 } from 'utils/time';
 
-const TIME_MAX_FONT_SCALE = 1.6;
+const STOP_MAX_FONT_SCALE = 1.6;
 
 export interface RouteStop {
   airport: Airport;
@@ -30,7 +30,12 @@ function AirportColumn({airport, align}: {airport: Airport; align: Alignment}): 
       <AppText variant="display" align={align}>
         {airport.iata}
       </AppText>
-      <AppText variant="detail" color="secondary" align={align} numberOfLines={2}>
+      <AppText
+        variant="detail"
+        color="secondary"
+        align={align}
+        maxScale={STOP_MAX_FONT_SCALE}
+        numberOfLines={2}>
         {airport.city}
       </AppText>
     </View>
@@ -47,10 +52,10 @@ function StopTime({airport, at, scheduledAt = at, align, dayOffset = 0}: StopTim
   const scheduledTime = formatAirportTime(scheduledAt, airport.timeZone);
   return (
     <View style={[styles.times, align === 'right' && styles.mirrored]}>
-      <AppText variant="bodyStrong" align={align} maxScale={TIME_MAX_FONT_SCALE}>
+      <AppText variant="bodyStrong" align={align} maxScale={STOP_MAX_FONT_SCALE}>
         {time}
         {dayOffset !== 0 && (
-          <AppText variant="captionStrong" color="secondary" maxScale={TIME_MAX_FONT_SCALE}>
+          <AppText variant="captionStrong" color="secondary" maxScale={STOP_MAX_FONT_SCALE}>
             {` ${formatDayOffset(dayOffset)}`}
           </AppText>
         )}
@@ -60,7 +65,7 @@ function StopTime({airport, at, scheduledAt = at, align, dayOffset = 0}: StopTim
           aria-label={`Was ${scheduledTime}`}
           variant="detail"
           color="secondary"
-          maxScale={TIME_MAX_FONT_SCALE}
+          maxScale={STOP_MAX_FONT_SCALE}
           style={styles.struckThrough}>
           {scheduledTime}
         </AppText>

@@ -33,7 +33,7 @@ function StopLabel({airport, at, align}: StopLabelProps): ReactNode {
 
 interface SharedPageDrawingProps {
   flight: FlightSummary;
-  /** The flown share, from 0 to 1, of a flight that has departed. */
+  /** The flown fraction, from 0 to 1, of a flight that has departed. */
   progress?: number;
 }
 

@@ -43,6 +43,15 @@ test.each([
   expect(getForecast(overrides).text).toBe(expectedText);
 });
 
+test('a cached flight whose forecast has since opened names no past time', () => {
+  const overrides = {
+    forecastState: 'notOpen',
+    forecastOverview: null,
+    forecastAvailableAt: SAMPLE_TIME,
+  };
+  expect(getForecast(overrides).text).toBe('The forecast isn’t on this phone yet');
+});
+
 test.each(['landed', 'cancelled'])('a %s flight shows no forecast', status => {
   expect(getForecast({status})).toBeNull();
 });

@@ -1,6 +1,7 @@
 // The wording of a flight card's forecast, for each state of the forecast.
 import type {FlightSummary, ForecastOverview, Intensity} from 'types/generated/api';
 import {type FlightPhase, getFlightPhase} from 'utils/flights/flightPhase';
+import {getMissingForecastReason} from 'utils/forecast/missingForecast';
 import {
   countDaysBetween,
   formatAirportWeekdayTime,
@@ -17,12 +18,12 @@ export interface RatedCardForecast extends Omit<ForecastOverview, 'overallMinute
   kind: 'rated';
   overall: Intensity;
   durationText: string;
-  /** The limits of the rating. */
+  /** Caveats that qualify the rating. */
   notes: string[];
 }
 
 export interface UnratedCardForecast {
-  kind: 'notOpen' | 'building' | 'unavailable';
+  kind: 'notOpen' | 'notDownloaded' | 'building' | 'unavailable';
   text: string;
 }
 
@@ -36,9 +37,11 @@ function formatOpeningTime({forecastAvailableAt, origin}: FlightSummary, nowMs: 
 }
 
 function getUnratedForecast(flight: FlightSummary, nowMs: number): UnratedCardForecast {
-  switch (flight.forecastState) {
+  switch (getMissingForecastReason(flight, nowMs)) {
     case 'notOpen':
       return {kind: 'notOpen', text: `Forecast available from ${formatOpeningTime(flight, nowMs)}`};
+    case 'notDownloaded':
+      return {kind: 'notDownloaded', text: 'The forecast isn’t on this phone yet'};
     case 'building':
       return {kind: 'building', text: 'Building your forecast'};
     default:

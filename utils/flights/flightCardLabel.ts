@@ -33,8 +33,8 @@ function listForecastClauses(forecast: CardForecast): string[] {
     return [forecast.text];
   }
   const {overall, durationText, stormCount, notes} = forecast;
-  const ride = overall === 'smooth' ? 'smooth' : `${overall} bumps`;
-  return [`${ride} ${durationText}`, describeStorms(stormCount), ...notes];
+  const ratingText = overall === 'smooth' ? 'smooth' : `${overall} bumps`;
+  return [`${ratingText} ${durationText}`, describeStorms(stormCount), ...notes];
 }
 
 export function describeFlightCard(flight: FlightSummary, nowMs: number, isSaved: boolean): string {

@@ -22,7 +22,7 @@ test.each([
 });
 
 describe('computeFlightProgress', () => {
-  test('is the elapsed share of the block time', () => {
+  test('is the elapsed fraction of the block time', () => {
     expect(computeFlightProgress(createFlight({status: 'airborne'}), EN_ROUTE_MS)).toBeCloseTo(0.6);
   });
 

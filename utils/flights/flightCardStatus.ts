@@ -15,7 +15,7 @@ const EN_ROUTE_PHASES: FlightPhase[] = ['departureUnconfirmed', 'departed', 'air
 
 export interface PhaseDetail {
   text: string;
-  /** The value that the traveler looks for: a gate or a belt. */
+  /** The emphasized value: a gate or a belt. */
   highlight?: StatusChip;
 }
 
@@ -36,7 +36,7 @@ export function formatDepartureCountdown(flight: FlightSummary, nowMs: number): 
   return hasCountdown ? `${day}, in ${formatDuration(minutes)}` : day;
 }
 
-/** The elapsed share of the block time, from 0 to 1, of a flight that is en route or landed. */
+/** The elapsed fraction of the block time, from 0 to 1, of a flight that is en route or landed. */
 export function computeFlightProgress(flight: FlightSummary, nowMs: number): number | undefined {
   if (flight.status === 'landed') {
     return 1;
@@ -92,7 +92,7 @@ export function getPhaseDetail(flight: FlightSummary, nowMs: number): PhaseDetai
       return getDiversionDetail(flight);
     case 'arrivalUnconfirmed': {
       const {city, timeZone} = getArrivalAirport(flight);
-      return {text: `Was due in ${city} at ${formatAirportTime(flight.arrivalAt, timeZone)}`};
+      return {text: `Expected in ${city} at ${formatAirportTime(flight.arrivalAt, timeZone)}`};
     }
     case 'landed':
       return getLandingDetail(flight);

@@ -10,3 +10,12 @@ test.each([
 ])('polling of a %s flight at %s is %s', (status, time, expected) => {
   expect(shouldPollFlight(createFlight({status}), Date.parse(time))).toBe(expected);
 });
+
+test.each([
+  ['notOpen', '2027-07-14T07:39:00Z', false],
+  ['notOpen', '2027-07-14T07:40:00Z', true],
+  ['building', '2027-07-14T07:40:00Z', true],
+  ['unavailable', '2027-07-14T07:40:00Z', false],
+])('polling for a forecast in the state %s at %s is %s', (forecastState, time, expected) => {
+  expect(shouldPollFlight(createFlight({forecastState}), Date.parse(time))).toBe(expected);
+});

@@ -9,7 +9,11 @@ test('the plane points up in the first half and down in the second', () => {
   expect(traceRouteArc(0.75).plane.rotationDeg).toBeGreaterThan(0);
 });
 
-test.each([0, 1])('at share %i, the plane stays inside the drawing', share => {
-  const {x, size} = traceRouteArc(share).plane;
+test.each([0, 1])('at fraction %i, the plane stays inside the drawing', fraction => {
+  const {x, size} = traceRouteArc(fraction).plane;
   expect(Math.abs(x - ARC_WIDTH / 2) + size / 2).toBeLessThanOrEqual(ARC_WIDTH / 2);
+});
+
+test('at the destination, the plane points down by less than 10 degrees', () => {
+  expect(traceRouteArc(1).plane.rotationDeg).toBeLessThan(10);
 });
