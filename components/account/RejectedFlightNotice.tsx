@@ -18,8 +18,8 @@ export function RejectedFlightNotice({flight, onDeleted}: RejectedFlightNoticePr
     <>
       <NoticeBanner
         icon="cloud-upload-outline"
-        text={`We can’t move ${name} into your account. Remove it to finish signing in, or sign out to keep it as a guest.`}
-        action={{label: 'Remove this flight', onPress: () => setIsConfirming(true)}}
+        text={`We can’t move ${name} into your account. Delete it to finish signing in, or sign out to keep it as a guest.`}
+        action={{label: 'Delete this flight', onPress: () => setIsConfirming(true)}}
       />
       {isConfirming && (
         <DeleteFlightSheet

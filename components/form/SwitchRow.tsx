@@ -1,6 +1,6 @@
 import {ListRow} from 'components/content/ListRow';
 import type {ReactNode} from 'react';
-import {Switch} from 'react-native';
+import {StyleSheet, Switch, View} from 'react-native';
 import {LIGHT_THEME} from 'theme/colors';
 import {useTheme} from 'theme/useTheme';
 
@@ -13,21 +13,27 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The switch stays beside its label with large text, unlike the `trailing` of a `ListRow`. */
 export function SwitchRow({value, onChange, isDisabled, ...rowProps}: SwitchRowProps): ReactNode {
   const {primary, neutral} = useTheme().tones;
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          thumbColor={LIGHT_THEME.surface}
-          trackColor={{true: primary.fill, false: neutral.fill}}
-        />
-      }
-    />
+    <View style={styles.row}>
+      <View style={styles.label}>
+        <ListRow {...rowProps} />
+      </View>
+      <Switch
+        aria-label={rowProps.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        thumbColor={LIGHT_THEME.surface}
+        trackColor={{true: primary.fill, false: neutral.fill}}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  label: {flex: 1},
+});

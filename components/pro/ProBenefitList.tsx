@@ -3,6 +3,7 @@ import {Icon, type IconName} from 'components/core/Icon';
 import {AppText} from 'components/text/AppText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from 'theme/useFontScale';
 
 const BENEFITS: {icon: IconName; title: string; text: string}[] = [
   {icon: 'map', title: 'Route map', text: 'Scrub through storms, clouds and winds'},
@@ -16,11 +17,12 @@ const BENEFITS: {icon: IconName; title: string; text: string}[] = [
 ];
 
 export function ProBenefitList({isUnlocked}: {isUnlocked: boolean}): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({icon, title, text}) => (
         <View key={title} accessible style={styles.row}>
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="detail" color="secondary">

@@ -137,7 +137,7 @@ test('deleting a guest flight that the server rejects finishes the sign-in', asy
   });
   await completeSignIn();
   await screen.findByText(/We can’t move San Francisco to New York on Jul 15/);
-  await pressButton('Remove this flight');
+  await pressButton('Delete this flight');
   await pressButton('Delete flight');
   await screen.findByText('Add your first flight');
   await openAppTab('Settings');

@@ -6,9 +6,11 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {RootScreenProps} from 'routes';
 import {useSessionStore} from 'stores/sessionStore';
+import {useIsLargeText} from 'theme/useFontScale';
 
 export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactNode {
   const marginTop = useSafeAreaInsets().top + 16;
+  const separator = useIsLargeText() ? ' ' : '\n';
 
   function continueAsGuest(): void {
     useSessionStore.setState({hasSeenWelcome: true});
@@ -38,7 +40,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactNo
         <ActionButton label="Continue as guest" emphasis="plain" onPress={continueAsGuest} />
       </View>
       <AppText variant="caption" color="secondary" align="center">
-        {'Lullwing gives information, not advice.\nAlways follow your airline and crew.'}
+        {`Lullwing gives information, not advice.${separator}Always follow your airline and crew.`}
       </AppText>
     </SkyPage>
   );

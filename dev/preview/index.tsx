@@ -60,8 +60,11 @@ const services: AppServices = {
   RouteMap: SvgRouteMap,
 };
 
-// A phone draws no focus ring inside a text input.
-document.head.insertAdjacentHTML('beforeend', '<style>input {outline: none}</style>');
+// A phone draws no focus ring inside a text input, and keeps a switch's thumb white when it is on.
+const PHONE_CSS = `
+  input {outline: none}
+  div:has(+ input[role=switch]) {background-color: white !important}`;
+document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_CSS}</style>`);
 
 registerRootComponent(() => (
   <SafeAreaInsetsContext value={PHONE_INSETS}>

@@ -73,7 +73,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     const json = {code: 'invalidRequest', message: 'the flight is invalid', field: 'details.0'};
     await driver.page.route('**/flights/merge', route => route.fulfill({status: 422, json}));
     await driver.pressButton('Try again');
-    await driver.waitForText('Remove this flight');
+    await driver.waitForText('We can’t move');
     await driver.captureScreen('account-merge-rejected');
   },
   expiredToken: async driver => {
