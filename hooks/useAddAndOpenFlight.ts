@@ -3,8 +3,8 @@ import {useAddFlight} from 'hooks/useAddFlight';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useEffect} from 'react';
 
-/** Manual entry can lie above the search screen, to which going back must not return. */
-function removeCoveredSearchScreen(state: NavigationState): NavigationAction {
+/** Manual entry can be above the search screen in the stack, and Back must not return there. */
+function removeUnfocusedSearchRoute(state: NavigationState): NavigationAction {
   const routes = state.routes.filter(
     (route, index) => index === state.index || route.name !== 'AddFlight',
   );
@@ -20,7 +20,7 @@ export function useAddAndOpenFlight(): ReturnType<typeof useAddFlight> {
   // An effect runs after the render that disables the form's discard prompt; `onSuccess` does not.
   useEffect(() => {
     if (result) {
-      navigation.dispatch(removeCoveredSearchScreen);
+      navigation.dispatch(removeUnfocusedSearchRoute);
       navigation.replace(result.isNew ? 'NotificationPreview' : 'FlightDetail', {
         flightId: result.detail.flight.id,
       });

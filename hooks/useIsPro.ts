@@ -1,6 +1,6 @@
 import {useSessionStore} from 'stores/sessionStore';
 
-/** The server's last answer. It does not lapse offline, so Pro lasts through a flight. */
+/** The server's last response. It does not expire offline, so Pro lasts through a flight. */
 export function useIsPro(): boolean {
   return useSessionStore(session => session.account?.isPro ?? false);
 }

@@ -8,7 +8,7 @@ import {startNotificationSync} from 'network/notificationTriggers';
 import {useEffect} from 'react';
 import {useNotificationStore} from 'stores/notificationStore';
 
-/** Keeps the device's notifications in step with the flights, the settings and the server. */
+/** Synchronizes the device's notifications with the flights, the settings and the server. */
 export function useNotificationSync(): void {
   const runtime = useRuntime();
   const ownerId = useOwnerId();

@@ -1,4 +1,4 @@
-// Requests that answer with the account. They run in order, so that an older answer never
+// Requests that return the account. They run in order, so that an older response never
 // replaces a newer one.
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {type ApiClient, readBody} from 'network/apiClient';
@@ -9,7 +9,7 @@ import {createKeyedQueue} from 'utils/keyedQueue';
 
 const runInOrder = createKeyedQueue();
 
-/** Stops a request or an answer that has outlived its session. */
+/** Rejects a request or a response whose session has ended. */
 function assertSignedIn(accountId: string): void {
   if (useSessionStore.getState().account?.id !== accountId) {
     throw new Error(`account ${accountId} is not signed in`);
@@ -40,7 +40,7 @@ export function syncAccount(api: ApiClient, accountId: string): Promise<Account>
       sentChanges ? api.PATCH('/account', {body: sentChanges}) : api.GET('/account'),
     );
     storeAccount(account);
-    // A change made during the request is newer than the answer.
+    // A change made during the request is newer than the response.
     if (useSettingsStore.getState().unsyncedChanges === sentChanges) {
       applyAccountSettings(account);
     }

@@ -12,7 +12,7 @@ export function defineAirportQuery(api: ApiClient, text: string): QueryDefinitio
   };
 }
 
-/** Stores an airport that the user chose, so that a look-up of its code needs no request. */
+/** Stores an airport that the user chose, so that a lookup of its code needs no request. */
 export function cacheAirport(queryClient: QueryClient, airport: Airport): void {
   queryClient.setQueryData<Airport[]>([...AIRPORTS_KEY, airport.icao], [airport]);
 }

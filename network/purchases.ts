@@ -7,7 +7,7 @@ import type {Account} from 'types/generated/api';
 
 export type PurchaseOutcome = 'unlocked' | 'cancelled' | 'noActivePurchase';
 
-/** Keeps `receipt` across restarts until the server answers, so that a retry needs no payment. */
+/** Keeps `receipt` across restarts until the server responds, so that a retry needs no payment. */
 export function enqueueReceipt(receipt: string): void {
   useSessionStore.setState(session => ({
     unverifiedReceipts: [...new Set([...session.unverifiedReceipts, receipt])],

@@ -120,19 +120,20 @@ test('deletion warns a subscriber that the subscription continues', async () => 
 });
 
 describe('About', () => {
-  test('shows the version and opens each document', async () => {
+  test('shows the version', async () => {
     await startWithStubApi('settings');
     await pressButton(/About Lullwing/);
     expect(await screen.findByText('Version 1.2.3')).toBeOnTheScreen();
-    for (const [title, heading] of [
-      [/Terms of use/, 'Forecasts are estimates'],
-      [/Privacy/, 'Deleting your data'],
-      [/Data credits/, 'Airports'],
-    ]) {
-      await pressButton(title);
-      expect(await screen.findByRole('heading', {name: heading})).toBeOnTheScreen();
-      await pressButton('Back');
-    }
+  });
+
+  test.each([
+    ['Terms of use', 'Forecasts are estimates'],
+    ['Privacy', 'Deleting your data'],
+    ['Data credits', 'Airports'],
+  ])('opens %s', async (title, heading) => {
+    await startWithStubApi('about');
+    await pressButton(new RegExp(title));
+    expect(await screen.findByRole('heading', {name: heading})).toBeOnTheScreen();
   });
 
   test('explains a link to an unknown document', async () => {

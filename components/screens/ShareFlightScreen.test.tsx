@@ -16,11 +16,16 @@ function openSharing(flightOverrides, options) {
   return startWithStubApi('flights/flight-1/share', {details, ...options});
 }
 
-test('opens the share sheet with a new link, and says when the link expires', async () => {
+test('says when an active link expires', async () => {
+  await openSharing(SHARED);
+  expect(await screen.findByText('Expires Jul 16, 9:05 PM New York time')).toBeOnTheScreen();
+});
+
+test('opens the share sheet with a new link', async () => {
   const routes = {'POST /flights/flight-1/share': {url: SHARE_URL, detail: createDetail(SHARED)}};
   const {device} = await openSharing({}, {routes});
   await pressButton('Share link');
-  await screen.findByText('Expires Jul 16, 9:05 PM New York time');
+  await screen.findByText('Your link is active');
   expect(device.shareSheet.sharedLinks).toEqual([
     {text: 'Follow my flight UA 523 to New York:', url: SHARE_URL},
   ]);
