@@ -4,13 +4,12 @@ import math
 import textwrap
 from collections.abc import Iterable, Iterator
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from lullwing.domain.airport import Airport
 from lullwing.domain.flight_plan import FlightPlan, compute_minutes_between
 from lullwing.domain.forecast import Agreement, CoverageGap, Forecast
 from lullwing.domain.forecast_overview import list_periods
-from lullwing.domain.path import FEET_PER_FLIGHT_LEVEL
+from lullwing.domain.local_time import convert_to_local_time
 from lullwing.domain.storm_records import (
     STORM_ON_ROUTE_RADIUS_KM,
     STORM_REPORT_RADIUS_KM,
@@ -19,6 +18,7 @@ from lullwing.domain.storm_records import (
     StormAdvisory,
     StormProximity,
 )
+from lullwing.domain.units import FEET_PER_FLIGHT_LEVEL
 
 LINE_WIDTH = 88
 TIME_COLUMN_WIDTH = 15
@@ -161,7 +161,7 @@ def _format_position(storm: StormProximity | StormAdvisory) -> str:
 
 
 def _format_gate(airport: Airport, gate_at: datetime) -> str:
-    local_time = gate_at.astimezone(ZoneInfo(airport.time_zone))
+    local_time = convert_to_local_time(gate_at, airport)
     return f"{airport.city} ({airport.iata}) · {local_time:%a %Y-%m-%d %H:%M} local time"
 
 

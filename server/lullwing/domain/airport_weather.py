@@ -1,4 +1,4 @@
-"""Airport weather as the traveler reads it."""
+"""The airport weather records of the API."""
 
 from dataclasses import dataclass
 from datetime import datetime

@@ -1,14 +1,14 @@
-"""Turns model weather at an airport into plain words."""
+"""Converts model weather at an airport to a condition, a description and notes."""
 
 import math
 from collections.abc import Sequence
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from lullwing.domain.airport import Airport
 from lullwing.domain.airport_weather import AirportWeather, SkyCondition
-from lullwing.domain.storm_motion import KMH_PER_MS
+from lullwing.domain.local_time import convert_to_local_time
 from lullwing.domain.sun import is_daytime
+from lullwing.domain.units import KMH_PER_MS
 from lullwing.domain.weather_records import ModelRun, SurfaceWeather
 
 MIN_PRECIPITATION_MM_PER_HOUR = 0.1
@@ -21,7 +21,7 @@ STEADY_BREEZE_MIN_KMH = 20
 STRONG_WIND_MIN_KMH = 39
 GUSTY_MIN_KMH = 45
 
-# Each scale pairs an inclusive lower limit with its words, from the highest limit down.
+# Each scale pairs an inclusive lower limit with its label, from the highest limit down.
 type Scale = Sequence[tuple[float, str]]
 
 TEMPERATURE_SCALE_C = (
@@ -76,10 +76,8 @@ def describe_airport_weather(
     wind_kmh = round(math.hypot(eastward_ms, northward_ms) * KMH_PER_MS, 1)
     wind_from_deg = round(math.degrees(math.atan2(-eastward_ms, -northward_ms))) % 360
     condition = _classify_sky(surface)
-    temperature_text = _select_words(TEMPERATURE_SCALE_C, surface.temperature_c)
-    time_text = _select_words(
-        LOCAL_HOUR_SCALE, valid_at.astimezone(ZoneInfo(airport.time_zone)).hour
-    )
+    temperature_text = _select_label(TEMPERATURE_SCALE_C, surface.temperature_c)
+    time_text = _select_label(LOCAL_HOUR_SCALE, convert_to_local_time(valid_at, airport).hour)
     gust_kmh = max(round(surface.gust_ms * KMH_PER_MS, 1), wind_kmh)
     wind_text = _describe_wind(wind_kmh, gust_kmh, wind_from_deg)
     is_dry = surface.precipitation_mm_per_hour < MIN_PRECIPITATION_MM_PER_HOUR
@@ -124,7 +122,7 @@ def _classify_sky(surface: SurfaceWeather) -> SkyCondition:
 
 def _describe_condition(condition: SkyCondition, precipitation_mm_per_hour: float) -> str:
     if scale := PRECIPITATION_SCALES_MM_PER_HOUR.get(condition):
-        return _select_words(scale, precipitation_mm_per_hour)
+        return _select_label(scale, precipitation_mm_per_hour)
     return TEXT_BY_CONDITION[condition]
 
 
@@ -135,7 +133,7 @@ def _describe_wind(wind_kmh: float, gust_kmh: float, wind_from_deg: int) -> str:
         return f"gusts from the {direction}"
     if wind_kmh < BREEZE_MIN_KMH:
         return "hardly any wind"
-    return f"{_select_words(WIND_SCALE_KMH, wind_kmh)} from the {direction}"
+    return f"{_select_label(WIND_SCALE_KMH, wind_kmh)} from the {direction}"
 
 
 def _write_wind_note(weather: AirportWeather) -> str:
@@ -162,5 +160,5 @@ def _write_visibility_note(weather: AirportWeather) -> str:
     return "Visibility at the airport should be good."
 
 
-def _select_words(scale: Scale, value: float) -> str:
-    return next(words for lower_limit, words in scale if value >= lower_limit)
+def _select_label(scale: Scale, value: float) -> str:
+    return next(label for lower_limit, label in scale if value >= lower_limit)

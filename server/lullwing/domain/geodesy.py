@@ -1,6 +1,7 @@
 """Great-circle geometry on a spherical Earth. Angles are in degrees, distances in kilometers."""
 
 import math
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Protocol, Self
 
@@ -10,6 +11,9 @@ from numpy.typing import ArrayLike, NDArray
 EARTH_RADIUS_KM = 6371.0
 
 type FloatArray = NDArray[np.float64]
+type IndexArray = NDArray[np.intp]
+type LocationDescriber = Callable[[float, float], str]
+"""Maps a latitude and a longitude to a phrase such as "near Denver"."""
 
 
 class Located(Protocol):
@@ -88,3 +92,11 @@ class GreatCircle:
         """Return along-track and cross-track distances; the inverse of `compute_positions`."""
         cross_deg, along_deg = convert_to_lat_lon(convert_to_unit_vectors(lat, lon) @ self.axes.T)
         return np.radians(along_deg) * EARTH_RADIUS_KM, np.radians(cross_deg) * EARTH_RADIUS_KM
+
+    def compute_courses_deg(self, lat: FloatArray, lon: FloatArray) -> FloatArray:
+        """Return the direction of travel abeam each position, clockwise from true north."""
+        # The course is 90 degrees counterclockwise from the bearing of the frame's right pole.
+        right_pole = self.axes[2]
+        eastward = convert_to_unit_vectors(np.zeros_like(lat), lon + 90) @ right_pole
+        northward = convert_to_unit_vectors(lat + 90, lon) @ right_pole
+        return np.asarray(np.degrees(np.arctan2(-northward, eastward)))

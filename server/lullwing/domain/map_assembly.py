@@ -1,7 +1,7 @@
 """Assembles the route map of a forecast from sampled weather."""
 
 import math
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field, fields, replace
 from datetime import timedelta
 from itertools import pairwise
@@ -12,7 +12,7 @@ from scipy.ndimage import gaussian_filter
 from lullwing.domain import map_grids
 from lullwing.domain.flight_plan import FlightPlan
 from lullwing.domain.forecast import CoverageGap, Forecast
-from lullwing.domain.geodesy import FloatArray
+from lullwing.domain.geodesy import FloatArray, LocationDescriber
 from lullwing.domain.intensity import LIGHT_MIN_EDR, MODERATE_MAX_EDR, MODERATE_MIN_EDR
 from lullwing.domain.map_grids import CLOUD_STRIDE, WIND_STRIDE
 from lullwing.domain.map_records import (
@@ -66,7 +66,7 @@ def assemble_route_map(
     forecast: Forecast,
     sample_weather: WeatherSampler,
     storm_steps: Sequence[StormStep],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> RouteMap:
     grid = map_grids.build_edr_grid(path.distance_km)
     storms = MapStormSelector(path, forecast.storms or [], storm_steps)

@@ -76,12 +76,15 @@ class MapStormSelector:
             *(cell for storm, cell in self._forecast_cells if _is_current(storm, at_min)),
         ]
         return [
-            one.cell for one in dict.fromkeys(cells) if one.overlaps_grid(grid, center_along_km)
+            projected.cell
+            for projected in dict.fromkeys(cells)
+            if projected.overlaps_grid(grid, center_along_km)
         ]
 
     def _identify_cell(self, cell: ProjectedCell) -> ProjectedCell:
         """Return the forecast's storm that is `cell`, or else `cell`."""
-        return next((one for _, one in self._forecast_cells if one.has_same_bounds(cell)), cell)
+        forecast_cells = (forecast_cell for _, forecast_cell in self._forecast_cells)
+        return next(filter(cell.has_same_bounds, forecast_cells), cell)
 
 
 def _is_current(storm: StormProximity, at_min: float) -> bool:

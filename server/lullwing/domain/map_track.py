@@ -5,11 +5,15 @@ from collections.abc import Callable, Sequence
 
 import numpy as np
 
-from lullwing.domain.geodesy import FloatArray, GreatCircle, convert_to_unit_vectors
+from lullwing.domain.geodesy import (
+    FloatArray,
+    GreatCircle,
+    LocationDescriber,
+)
 from lullwing.domain.map_grids import divide_phases, round_values
 from lullwing.domain.map_records import CloudPosition, MapTrackPoint
 from lullwing.domain.path import SamplePoints, TimedPath
-from lullwing.domain.storm_motion import KMH_PER_MS
+from lullwing.domain.units import KMH_PER_MS
 from lullwing.domain.weather_records import PointWeather
 
 MAX_TRACK_INTERVAL_MINUTES = 5.0
@@ -23,7 +27,7 @@ type WeatherSampler = Callable[[SamplePoints], PointWeather]
 def build_track(
     path: TimedPath,
     sample_weather: WeatherSampler,
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> list[MapTrackPoint]:
     minutes = divide_phases(path, MAX_TRACK_INTERVAL_MINUTES, MAX_TRACK_INTERVAL_MINUTES)
     points = path.compute_points_at(minutes)
@@ -48,14 +52,10 @@ def compute_track_wind_ms(
     great_circle: GreatCircle, points: SamplePoints, weather: PointWeather
 ) -> tuple[FloatArray, FloatArray]:
     """Return the wind in the direction of travel, and toward its right."""
-    right_pole = great_circle.axes[2]
-    right_bearing_rad = np.arctan2(
-        convert_to_unit_vectors(np.zeros_like(points.lat), points.lon + 90) @ right_pole,
-        convert_to_unit_vectors(points.lat + 90, points.lon) @ right_pole,
-    )
-    sine, cosine = np.sin(right_bearing_rad), np.cos(right_bearing_rad)
+    course_rad = np.radians(great_circle.compute_courses_deg(points.lat, points.lon))
+    sine, cosine = np.sin(course_rad), np.cos(course_rad)
     eastward_ms, northward_ms = weather.eastward_wind_ms, weather.northward_wind_ms
-    return northward_ms * sine - eastward_ms * cosine, eastward_ms * sine + northward_ms * cosine
+    return eastward_ms * sine + northward_ms * cosine, eastward_ms * cosine - northward_ms * sine
 
 
 def stack_cloud_percents(weather: PointWeather) -> FloatArray:

@@ -12,13 +12,11 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, GreatCircle
+from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, GreatCircle, IndexArray
 
 # An edge of this extent stays within 0.15 km of the great circle through its ends.
 MAX_EDGE_EXTENT_DEG = 0.5
 HALF_CIRCUMFERENCE_KM = math.pi * EARTH_RADIUS_KM
-
-type IndexArray = NDArray[np.intp]
 
 
 @dataclass(frozen=True, eq=False)

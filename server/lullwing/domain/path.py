@@ -9,12 +9,12 @@ import numpy as np
 from lullwing.domain.airport import Airport
 from lullwing.domain.flight_plan import FlightPlan, compute_minutes_between
 from lullwing.domain.geodesy import FloatArray, GreatCircle
+from lullwing.domain.units import FEET_PER_FLIGHT_LEVEL
 
 SAMPLE_SPACING_KM = 50.0
 RAMP_MINUTES = 20.0
 RAMP_SPEED_RATIO = 0.7
 MIN_AIRBORNE_MINUTES = 1.0
-FEET_PER_FLIGHT_LEVEL = 100
 
 
 @dataclass(frozen=True, eq=False)

@@ -1,15 +1,17 @@
 """Selects the pilot reports near a flight and compares them with its forecast."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 import numpy as np
 
 from lullwing.domain.forecast import Agreement, PilotReport, Segment
+from lullwing.domain.geodesy import LocationDescriber
 from lullwing.domain.intensity import Intensity, get_intensity_rank
 from lullwing.domain.outline_edges import project_positions
-from lullwing.domain.path import FEET_PER_FLIGHT_LEVEL, TimedPath
+from lullwing.domain.path import TimedPath
 from lullwing.domain.path_ranges import compute_distance_to_range_km, compute_passing_minute
+from lullwing.domain.units import FEET_PER_FLIGHT_LEVEL
 from lullwing.domain.weather_records import TurbulenceObservation
 
 PILOT_REPORT_MAX_AGE = timedelta(hours=3)
@@ -24,7 +26,7 @@ def compare_pilot_reports(
     observations: Sequence[TurbulenceObservation],
     segments: Sequence[Segment],
     now: datetime,
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> list[PilotReport]:
     """Return the reports within 100 km, 3,000 ft and 3 h, all inclusive, by passing time."""
     cruise_ft = cruise_fl * FEET_PER_FLIGHT_LEVEL
@@ -52,7 +54,7 @@ def _build_report(
     observation: TurbulenceObservation,
     along_km: float,
     segments: Sequence[Segment],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> PilotReport:
     forecast_intensity = _find_forecast_intensity(path, along_km, segments)
     return PilotReport(

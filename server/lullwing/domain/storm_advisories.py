@@ -1,10 +1,11 @@
 """The official storm advisories near a flight: one record per advisory, at its closest area."""
 
 from collections import defaultdict
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 
 import numpy as np
 
+from lullwing.domain.geodesy import LocationDescriber
 from lullwing.domain.path import TimedPath
 from lullwing.domain.path_ranges import (
     compute_flown_range_km,
@@ -21,7 +22,7 @@ from lullwing.domain.weather_records import AdvisoryArea
 def find_advisories_near_path(
     path: TimedPath,
     areas: Sequence[AdvisoryArea],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> list[StormAdvisory]:
     """Return the advisories within 100 km while they are valid, by passing time.
 
@@ -51,7 +52,7 @@ def find_advisories_near_path(
 def _build_advisory(
     path: TimedPath,
     area_by_pass: Mapping[StormPass, AdvisoryArea],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> StormAdvisory:
     closest = min(area_by_pass, key=lambda storm_pass: storm_pass.sort_key)
     area = area_by_pass[closest]

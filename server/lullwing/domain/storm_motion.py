@@ -4,9 +4,9 @@ import math
 
 from lullwing.domain.storm_passes import StormPass
 from lullwing.domain.storm_records import RelativeMotion, RouteSide, StormMotion
+from lullwing.domain.units import KMH_PER_MS
 from lullwing.domain.weather_records import StormCell
 
-KMH_PER_MS = 3.6
 MIN_MOVING_SPEED_KMH = 5.0
 DIRECTION_TOLERANCE_DEG = 22.5
 

@@ -1,11 +1,11 @@
-"""How a flight passes outlines, each during its own validity. Cells and advisories share it."""
+"""The closest approach of a flight to cell and advisory outlines, each during its validity."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 
-from lullwing.domain.geodesy import FloatArray, GreatCircle, convert_to_unit_vectors
+from lullwing.domain.geodesy import FloatArray
 from lullwing.domain.outline_edges import project_outlines
 from lullwing.domain.path import TimedPath
 from lullwing.domain.path_ranges import Range
@@ -60,7 +60,7 @@ def find_storm_passes(
     nearby_ranges = find_ranges_within(edges, interior, flown_km, STORM_REPORT_RADIUS_KM)
     close_ranges = find_ranges_within(edges, interior, flown_km, STORM_AT_AIRPORT_RADIUS_KM)
     lat, lon = path.great_circle.compute_positions(nearest.along_km, nearest.cross_km)
-    courses_deg = _compute_courses_deg(path.great_circle, lat, lon)
+    courses_deg = path.great_circle.compute_courses_deg(lat, lon)
     edge_offsets = np.searchsorted(edges.outline_indices, np.arange(len(outlines) + 1))
 
     passes = {}
@@ -95,11 +95,3 @@ def _classify_side(
     if along_km - path.distance_km > abs(cross_km):
         return RouteSide.AHEAD
     return RouteSide.RIGHT if cross_km > 0 else RouteSide.LEFT
-
-
-def _compute_courses_deg(great_circle: GreatCircle, lat: FloatArray, lon: FloatArray) -> FloatArray:
-    """The course is 90 degrees counterclockwise from the bearing of the frame's right pole."""
-    right_pole = great_circle.axes[2]
-    eastward = convert_to_unit_vectors(np.zeros_like(lat), lon + 90) @ right_pole
-    northward = convert_to_unit_vectors(lat + 90, lon) @ right_pole
-    return np.asarray(np.degrees(np.arctan2(eastward, northward)) - 90)

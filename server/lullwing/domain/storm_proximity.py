@@ -1,14 +1,16 @@
 """The storms near a flight: one record per storm, at its closest pass."""
 
 import math
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 
 from lullwing.domain.airport import AirportRole
 from lullwing.domain.forecast import Segment
+from lullwing.domain.geodesy import LocationDescriber
 from lullwing.domain.intensity import Intensity, get_intensity_rank
 from lullwing.domain.path import TimedPath
 from lullwing.domain.path_ranges import (
     PassingPeriod,
+    Range,
     compute_flown_minutes,
     compute_flown_range_km,
     compute_passing_minute,
@@ -19,18 +21,18 @@ from lullwing.domain.storm_motion import compute_cell_motion
 from lullwing.domain.storm_passes import StormPass, find_storm_passes
 from lullwing.domain.storm_records import STORM_ROUTING_RADIUS_KM, StormProximity
 from lullwing.domain.storm_tracking import CellPass, group_passes_by_storm
+from lullwing.domain.units import METERS_PER_KM
 from lullwing.domain.weather_records import StormStep
 
 ROUTING_NOTE = "This one is close; pilots route around storms."
 COORDINATE_DECIMALS = 4
-METERS_PER_KM = 1000
 
 
 def find_storms_near_path(
     path: TimedPath,
     steps: Sequence[StormStep],
     segments: Sequence[Segment],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> list[StormProximity] | None:
     """Return the storms within 100 km by passing time, or None when no step covers the flight.
 
@@ -45,9 +47,7 @@ def find_storms_near_path(
     return sorted(storms, key=lambda storm: (storm.at_min, storm.min_distance_km))
 
 
-def compute_storm_coverage(
-    path: TimedPath, steps: Sequence[StormStep]
-) -> list[tuple[float, float]]:
+def compute_storm_coverage(path: TimedPath, steps: Sequence[StormStep]) -> list[Range]:
     """Return the merged ranges of airborne minutes during which a step is valid."""
     minute_ranges = (
         compute_flown_minutes(path, step.valid_from, step.valid_until) for step in steps
@@ -79,7 +79,7 @@ def _build_proximity(
     path: TimedPath,
     cell_passes: Sequence[CellPass],
     segments: Sequence[Segment],
-    describe_location: Callable[[float, float], str],
+    describe_location: LocationDescriber,
 ) -> StormProximity:
     cell_by_pass = {cell_pass.storm_pass: cell_pass.cell for cell_pass in cell_passes}
     passes = sorted(cell_by_pass, key=lambda storm_pass: storm_pass.sort_key)

@@ -59,7 +59,9 @@ def _match_predecessors(earlier: list[CellPass], later: list[CellPass]) -> dict[
     if not earlier or later[0].step.valid_from > earlier[0].step.valid_until:
         return {}
     elapsed_hours = (later[0].step.valid_from - earlier[0].step.valid_from) / timedelta(hours=1)
-    expected = np.array([[one.track_polygon, _advect_cell(one, elapsed_hours)] for one in earlier])
+    expected = np.array(
+        [[cell_pass.track_polygon, _advect_cell(cell_pass, elapsed_hours)] for cell_pass in earlier]
+    )
     actual = np.array([cell_pass.track_polygon for cell_pass in later])
     earlier_indices, position_indices, later_indices = np.nonzero(
         shapely.dwithin(expected[:, :, None], actual, SAME_STORM_MAX_GAP_KM)

@@ -8,8 +8,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from lullwing.domain.geodesy import FloatArray
-from lullwing.domain.outline_edges import IndexArray, TrackEdges
+from lullwing.domain.geodesy import FloatArray, IndexArray
+from lullwing.domain.outline_edges import TrackEdges
 from lullwing.domain.path_ranges import Range, compute_distance_to_range_km, merge_ranges
 
 # Replaces a zero divisor for an edge that has no length or is parallel to the route.

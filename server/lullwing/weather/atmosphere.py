@@ -4,8 +4,8 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from lullwing.domain.geodesy import FloatArray
+from lullwing.domain.units import METERS_PER_FOOT
 
-METERS_PER_FOOT = 0.3048
 GRAVITY_M_PER_S2 = 9.80665
 DRY_AIR_GAS_CONSTANT_J_PER_KG_K = 287.05287
 DRY_AIR_HEAT_CAPACITY_J_PER_KG_K = 3.5 * DRY_AIR_GAS_CONSTANT_J_PER_KG_K

@@ -7,9 +7,10 @@ from dataclasses import dataclass
 import numpy as np
 
 from lullwing.domain.geodesy import EARTH_RADIUS_KM
+from lullwing.domain.units import METERS_PER_KM
 from lullwing.weather.global_grid import Grid, compute_row_latitudes, compute_spacing_deg
 
-EARTH_RADIUS_M = EARTH_RADIUS_KM * 1000
+EARTH_RADIUS_M = EARTH_RADIUS_KM * METERS_PER_KM
 # Nearer the poles the columns converge, and dividing by their true distance would amplify the
 # packing noise of the model files without bound.
 MAX_METRIC_LATITUDE_DEG = 85.0

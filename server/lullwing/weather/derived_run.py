@@ -77,7 +77,7 @@ class DerivedRun:
             try:
                 self._storm_indexes[step_index] = read_storm_index(self._directory / name)
             except ARRAY_FILE_ERRORS as error:
-                raise DerivedRunError(self._directory, f"{name} is missing or damaged") from error
+                raise DerivedRunError(self._directory, f"{name} is missing or corrupt") from error
         return self._storm_indexes[step_index]
 
     def _map_field(self, field: RunField) -> CodeArray:
@@ -85,7 +85,7 @@ class DerivedRun:
         try:
             codes = np.asarray(np.load(self._directory / name, mmap_mode="r"))
         except ARRAY_FILE_ERRORS as error:
-            raise DerivedRunError(self._directory, f"{name} is missing or damaged") from error
+            raise DerivedRunError(self._directory, f"{name} is missing or corrupt") from error
         if len(codes) != len(self.manifest.forecast_hours):
             raise DerivedRunError(self._directory, f"{name} does not match {MANIFEST_NAME}")
         return codes

@@ -5,13 +5,14 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
+from lullwing.domain.units import PA_PER_HPA
+
 type Grid = NDArray[np.floating[Any]]
 """float32 values by row and column, or by level, row and column."""
 
 type Mask = NDArray[np.bool_]
 
 PRESSURE_LEVELS_HPA = (925, 850, 700, 600, 500, 400, 350, 300, 250, 200, 150, 100)
-PA_PER_HPA = 100
 LEVEL_PRESSURES_PA = np.array(PRESSURE_LEVELS_HPA, dtype=np.float32).reshape(-1, 1, 1) * PA_PER_HPA
 """Broadcasts over a grid with levels."""
 

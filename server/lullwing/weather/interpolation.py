@@ -7,16 +7,15 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
-from lullwing.domain.geodesy import FloatArray
+from lullwing.domain.geodesy import FloatArray, IndexArray
 from lullwing.domain.path import SamplePoints
+from lullwing.domain.units import PA_PER_HPA
 from lullwing.weather.atmosphere import convert_pressure_to_altitude_ft
-from lullwing.weather.global_grid import PA_PER_HPA, PRESSURE_LEVELS_HPA, compute_spacing_deg
+from lullwing.weather.global_grid import PRESSURE_LEVELS_HPA, compute_spacing_deg
 from lullwing.weather.run_format import RunManifest
 
 LEVEL_ALTITUDES_FT = convert_pressure_to_altitude_ft(np.multiply(PRESSURE_LEVELS_HPA, PA_PER_HPA))
 LEVEL_COUNT = len(PRESSURE_LEVELS_HPA)
-
-type IndexArray = NDArray[np.intp]
 
 
 class TimeAxis:

@@ -1,4 +1,4 @@
-"""The observation half of a `WeatherSource`, which the database or a directory supplies."""
+"""The observation methods of a `WeatherSource`, which the database or a directory supplies."""
 
 from collections.abc import Sequence
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""What the two observation files share: size limits, per-record errors and freshness."""
+"""Reads an observation file, with its size limit, per-record errors and maximum age."""
 
 import logging
 from collections.abc import Callable, Sequence

@@ -10,8 +10,9 @@ from lullwing.domain.airport import Airport
 from lullwing.domain.geodesy import FloatArray
 from lullwing.domain.intensity import CAUSES, Cause
 from lullwing.domain.path import SamplePoints, TimedPath
+from lullwing.domain.units import METERS_PER_FOOT
 from lullwing.domain.weather_records import EdrGrid, PointWeather, StormStep, SurfaceWeather
-from lullwing.weather.atmosphere import LAPSE_RATE_K_PER_M, METERS_PER_FOOT
+from lullwing.weather.atmosphere import LAPSE_RATE_K_PER_M
 from lullwing.weather.derived_run import DerivedRun
 from lullwing.weather.interpolation import Stencil
 from lullwing.weather.run_format import RunField

@@ -7,6 +7,7 @@ import numpy as np
 from pydantic import BaseModel, Field, TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 
+from lullwing.domain.units import KMH_PER_KNOT
 from lullwing.domain.weather_records import AdvisoryArea
 from lullwing.weather.observation_files import (
     MAX_ALTITUDE_FT,
@@ -22,7 +23,6 @@ COMPASS_POINTS = "N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW"
 BEARING_DEG_BY_COMPASS_POINT = {
     point: index * 22.5 for index, point in enumerate(COMPASS_POINTS.split())
 }
-KMH_PER_KNOT = 1.852
 MAX_SPEED_KNOTS = 200
 
 # These bound the geometry that one record adds to every forecast.

@@ -8,8 +8,8 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
+from lullwing.domain.units import METERS_PER_FOOT, METERS_PER_KM
 from lullwing.domain.weather_records import StormCell
-from lullwing.weather.atmosphere import METERS_PER_FOOT
 from lullwing.weather.clear_air import compute_clear_air_turbulence
 from lullwing.weather.global_grid import (
     PRESSURE_LEVELS_HPA,
@@ -106,7 +106,7 @@ def derive_surface_fields(step: ModelStep) -> FieldValues:
     yield RunField.SURFACE_EASTWARD_WIND_MS, step.ground.eastward_wind_ms
     yield RunField.SURFACE_NORTHWARD_WIND_MS, step.ground.northward_wind_ms
     yield RunField.GUST_MS, step.gust_ms
-    yield RunField.VISIBILITY_KM, step.visibility_m / 1000
+    yield RunField.VISIBILITY_KM, step.visibility_m / METERS_PER_KM
     yield RunField.PRECIPITATION_MM_PER_HOUR, step.precipitation_mm_per_second * SECONDS_PER_HOUR
     yield RunField.SNOW_FRACTION, step.snow_fraction
 

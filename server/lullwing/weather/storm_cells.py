@@ -5,8 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray
-from lullwing.domain.outline_edges import IndexArray
+from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, IndexArray
 from lullwing.domain.weather_records import StormCell
 from lullwing.weather.atmosphere import convert_pressure_to_altitude_ft
 from lullwing.weather.grid_regions import GridIndex, find_regions, trace_region_ring

@@ -8,8 +8,8 @@ from pathlib import Path
 
 import numpy as np
 
-from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, convert_to_unit_vectors
-from lullwing.domain.outline_edges import IndexArray, densify_outlines
+from lullwing.domain.geodesy import EARTH_RADIUS_KM, FloatArray, IndexArray, convert_to_unit_vectors
+from lullwing.domain.outline_edges import densify_outlines
 from lullwing.domain.path import TimedPath
 from lullwing.domain.path_ranges import compute_flown_range_km
 from lullwing.domain.weather_records import StormCell

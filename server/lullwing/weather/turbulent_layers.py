@@ -4,11 +4,11 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from lullwing.domain.units import METERS_PER_FOOT
 from lullwing.weather.atmosphere import (
     DRY_AIR_GAS_CONSTANT_J_PER_KG_K,
     DRY_AIR_HEAT_CAPACITY_J_PER_KG_K,
     GRAVITY_M_PER_S2,
-    METERS_PER_FOOT,
     convert_pressure_to_altitude_ft,
 )
 from lullwing.weather.global_grid import Grid, Mask

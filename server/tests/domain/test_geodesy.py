@@ -49,3 +49,11 @@ def test_route_between_opposite_meridians_crosses_the_pole():
     lat, _ = route.compute_positions(route.length_km / 2)
 
     assert lat == pytest.approx(90)
+
+
+def test_course_at_the_start_matches_pyproj():
+    start, end = Position(51.5, -0.5), Position(40.6, -73.8)
+    route = GreatCircle.from_endpoints(start, end)
+    expected_deg, _, _ = SPHERE.inv(start.lon, start.lat, end.lon, end.lat)
+
+    assert route.compute_courses_deg(*route.compute_positions(0)) == pytest.approx(expected_deg)

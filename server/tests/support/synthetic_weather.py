@@ -4,9 +4,9 @@ import numpy as np
 from scipy import ndimage
 
 from lullwing.domain.geodesy import Position
+from lullwing.domain.units import METERS_PER_FOOT
 from lullwing.weather.atmosphere import (
     LAPSE_RATE_K_PER_M,
-    METERS_PER_FOOT,
     PRESSURE_EXPONENT,
     SEA_LEVEL_PRESSURE_PA,
     SEA_LEVEL_TEMPERATURE_K,

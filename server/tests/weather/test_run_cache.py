@@ -18,15 +18,15 @@ RUN_TIMES = [RUN_AT + timedelta(hours=hours) for hours in (0, 6, 12)]
 class FaultyStore(DirectoryStore):
     def __init__(self, directory):
         super().__init__(directory)
-        self.is_down = False
+        self.is_unavailable = False
         self.rejected_suffix = ()
         self.download_started = threading.Event()
         self.download_allowed = threading.Event()
         self.download_allowed.set()
 
     def list_keys(self, prefix=""):
-        if self.is_down:
-            raise FileStoreError("store is down")
+        if self.is_unavailable:
+            raise FileStoreError("store is unavailable")
         return super().list_keys(prefix)
 
     def upload_file(self, source_path, key):
@@ -96,12 +96,12 @@ def test_previous_run_is_served_during_a_download(cache, store, publish_run):
     assert [run_at_during_download, cache.get_latest_run_time()] == RUN_TIMES[:2]
 
 
-def test_new_process_serves_the_local_run_while_the_store_is_down(
+def test_new_process_serves_the_local_run_while_the_store_is_unavailable(
     cache, store, publish_run, tmp_path
 ):
     publish_run(RUN_AT)
     cache.synchronize_runs()
-    store.is_down = True
+    store.is_unavailable = True
     shutil.rmtree(store.directory)
 
     new_cache = RunCache(RunStore(store), tmp_path / "cache")
@@ -110,13 +110,13 @@ def test_new_process_serves_the_local_run_while_the_store_is_down(
 
 
 def test_source_is_unavailable_without_a_local_run_or_the_store(cache, store):
-    store.is_down = True
+    store.is_unavailable = True
 
     with pytest.raises(SourceUnavailableError):
         cache.get_latest_run_time()
 
 
-def test_damaged_download_leaves_only_the_previous_run(cache, store, publish_run, tmp_path):
+def test_corrupt_download_leaves_only_the_previous_run(cache, store, publish_run, tmp_path):
     publish_run(RUN_TIMES[0])
     cache.synchronize_runs()
     publish_run(RUN_TIMES[1])

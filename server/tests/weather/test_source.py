@@ -75,7 +75,7 @@ def test_missing_directory_is_named(tmp_path):
 
 @pytest.mark.parametrize("content", [b"", b"{}"])
 @pytest.mark.parametrize("name", ["manifest.json", "clear_air_edr.npy"])
-def test_damaged_file_is_named(run_directory, name, content):
+def test_corrupt_file_is_named(run_directory, name, content):
     (run_directory / name).write_bytes(content)
 
     with pytest.raises(LullwingError, match=name):

@@ -113,9 +113,8 @@ def _build_outline(storm: StormPlacement, path: TimedPath, vertex_count: int) ->
 
 
 def _compute_motion_bearing_deg(storm: StormPlacement, path: TimedPath) -> float:
-    lat, lon = path.great_circle.compute_positions([storm.along_km, storm.along_km + 1])
-    eastward_deg = ((lon[1] - lon[0] + 180) % 360 - 180) * math.cos(math.radians(lat[0]))
-    return (math.degrees(math.atan2(eastward_deg, lat[1] - lat[0])) + storm.motion_angle_deg) % 360
+    lat, lon = path.great_circle.compute_positions(storm.along_km)
+    return (float(path.great_circle.compute_courses_deg(lat, lon)) + storm.motion_angle_deg) % 360
 
 
 def _build_id(path: TimedPath, along_km: float) -> str:

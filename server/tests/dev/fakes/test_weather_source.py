@@ -28,7 +28,8 @@ def test_sfo_jfk_has_three_patches_two_storms_and_two_reports(forecast_route):
 
     first_storm, second_storm = forecast.storms
     assert forecast.is_sample_data
-    assert [(one.intensity, one.cause) for one in forecast.segments if one.cause] == [
+    bumpy_segments = [segment for segment in forecast.segments if segment.cause]
+    assert [(segment.intensity, segment.cause) for segment in bumpy_segments] == [
         ("light", "thermal"),
         ("moderate", "mountainWave"),
         ("light", "convective"),

@@ -1,0 +1,8 @@
+"""Conversion factors between units."""
+
+FEET_PER_FLIGHT_LEVEL = 100
+KMH_PER_KNOT = 1.852
+KMH_PER_MS = 3.6
+METERS_PER_FOOT = 0.3048
+METERS_PER_KM = 1000
+PA_PER_HPA = 100
