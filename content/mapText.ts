@@ -1,4 +1,5 @@
 import type {FlightSummary} from 'types/generated/api';
+import type {TitledText} from 'types/text';
 
 export const MAP_TITLE = 'Route map';
 
@@ -6,7 +7,7 @@ export const MAP_BENEFIT_TEXT =
   'Slide through your flight to see its bumps, storms, clouds and winds.';
 
 /** Why a flight has no map. */
-export function explainMissingMap(flight: FlightSummary): {title: string; text: string} {
+export function explainMissingMap(flight: FlightSummary): TitledText {
   switch (flight.forecastState) {
     case 'cancelled':
       return {title: 'This flight was canceled', text: 'A canceled flight has no route map.'};

@@ -17,14 +17,14 @@ interface MeasuredViewport {
 }
 
 /** The viewport of a full-screen map between a header and a panel. */
-export function useMapViewport(grid: MapGrid): MeasuredViewport {
+export function useMapViewport(grid: MapGrid, lengthKm: number): MeasuredViewport {
   const {width, height: windowHeight} = useWindowDimensions();
   const [topInset, setTopInset] = useState(ESTIMATED_HEADER_HEIGHT);
   const [panelHeight, setPanelHeight] = useState(MIN_PANEL_HEIGHT);
   const height = windowHeight - panelHeight + PANEL_RADIUS;
   const viewport = useMemo(
-    () => createViewport({width, height, topInset, bottomInset: PANEL_RADIUS}, grid),
-    [width, height, topInset, grid],
+    () => createViewport({width, height, topInset, bottomInset: PANEL_RADIUS}, grid, lengthKm),
+    [width, height, topInset, grid, lengthKm],
   );
   return {
     viewport,

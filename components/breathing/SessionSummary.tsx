@@ -3,8 +3,9 @@ import {ActionButton} from 'components/content/ActionButton';
 import {Icon} from 'components/core/Icon';
 import {ScrollPage} from 'components/core/ScrollPage';
 import {AppText} from 'components/text/AppText';
-import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {countBreaths, type SessionPlan} from 'utils/breathing/breathingPhases';
 import {joinWithDots} from 'utils/text';
 import {formatDuration} from 'utils/time';
@@ -19,11 +20,7 @@ interface SessionSummaryProps {
 
 export function SessionSummary({plan, onDone, onRestart}: SessionSummaryProps): ReactNode {
   const {height} = useWindowDimensions();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility('Session complete');
-  }, []);
-
+  useAnnouncement('Session complete');
   return (
     <ScrollPage alwaysBounceVertical={false}>
       <View style={styles.summary}>

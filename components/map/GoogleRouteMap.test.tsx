@@ -37,6 +37,7 @@ function createProps({origin = SFO, destination = JFK, alongKm = 2000, frameOver
   const viewport = createViewport(
     {width: 390, height: 620, topInset: 140, bottomInset: 24},
     map.edrGrid,
+    frame.lengthKm,
   );
   return {
     viewport,

@@ -56,7 +56,10 @@ export function RouteMapView({
   const route = useMapRoute(flight, forecast);
   const map = useMemo(() => adaptMapToForecast(savedMap, forecast), [savedMap, forecast]);
   const timeline = useMemo(() => buildMapTimeline(flight, forecast), [flight, forecast]);
-  const {viewport, panelHeight, measureHeader, measurePanel} = useMapViewport(map.edrGrid);
+  const {viewport, panelHeight, measureHeader, measurePanel} = useMapViewport(
+    map.edrGrid,
+    route.frame.lengthKm,
+  );
   const {minute, selectMinute, returnToNow} = useMapMinute(flight, timeline);
   const moment = getMapMoment(map, timeline, minute);
   const weather = useMapWeather(map, moment.frame, layers);

@@ -1,15 +1,11 @@
 import {INTENSITY_LABELS} from 'content/intensityText';
 import type {FlightSummary, Intensity, Units} from 'types/generated/api';
+import type {LabeledValue} from 'types/text';
 import {formatFlightNumber, getArrivalAirport} from 'utils/flights/flightSummary';
 import {hasReturnedToOrigin, type LogbookTotals} from 'utils/logbook/logbookEntries';
 import {joinWithDots} from 'utils/text';
 import {formatCalendarDate, formatDuration} from 'utils/time';
 import {DISTANCE_UNITS, formatCount, formatDistance, formatInteger} from 'utils/units';
-
-interface TotalText {
-  value: string;
-  label: string;
-}
 
 /** "New York to London", to the actual arrival airport. */
 export function formatFlownRoute(flight: FlightSummary): string {
@@ -44,11 +40,11 @@ export function formatYearTotals({flightCount, distance}: LogbookTotals, units: 
   );
 }
 
-function formatCountTotal(count: number, singularNoun: string): TotalText {
+function formatCountTotal(count: number, singularNoun: string): LabeledValue {
   return {value: formatInteger(count), label: count === 1 ? singularNoun : `${singularNoun}s`};
 }
 
-export function formatTotals(totals: LogbookTotals, units: Units): TotalText[] {
+export function formatTotals(totals: LogbookTotals, units: Units): LabeledValue[] {
   const {flightCount, distance, blockMinutes} = totals;
   return [
     formatCountTotal(flightCount, 'flight'),

@@ -1,5 +1,6 @@
 import {INTENSITY_LABELS} from 'content/intensityText';
 import type {CloudPosition, Forecast, MapFrame, Units} from 'types/generated/api';
+import type {LabeledValue} from 'types/text';
 import type {MapRoute} from 'utils/map/mapRoute';
 import type {MapMoment} from 'utils/map/mapTimeline';
 import type {MapWeather} from 'utils/map/mapWeather';
@@ -11,11 +12,6 @@ const ALTITUDE_STEP_FT = 100;
 const WIND_STEP_KMH = 5;
 const MAX_MINUTES_WITHOUT_HOURS = 90;
 const UNKNOWN_VALUE = 'Unknown';
-
-interface MapStat {
-  value: string;
-  label: string;
-}
 
 export interface MomentText {
   title: string;
@@ -60,7 +56,7 @@ export function formatSpokenMoment({phase, intensity}: MapMoment, text: MomentTe
     .join(', ');
 }
 
-export function describeWind(tailwindKmh: number | null, units: Units): MapStat {
+export function describeWind(tailwindKmh: number | null, units: Units): LabeledValue {
   if (tailwindKmh === null) {
     return {value: UNKNOWN_VALUE, label: 'wind'};
   }
@@ -78,13 +74,13 @@ const CLOUD_VALUES: Record<CloudPosition, string> = {
   above: 'Above you',
 };
 
-export function describeClouds({clouds, phase}: Pick<MapMoment, 'clouds' | 'phase'>): MapStat {
+export function describeClouds({clouds, phase}: Pick<MapMoment, 'clouds' | 'phase'>): LabeledValue {
   const position = clouds && clouds !== 'few' && phase !== 'airborne' ? 'above' : clouds;
   return {value: position ? CLOUD_VALUES[position] : UNKNOWN_VALUE, label: 'clouds'};
 }
 
 /** Missing storm data never reads as "none". */
-export function describeStormAhead(forecast: Forecast, minute: number): MapStat {
+export function describeStormAhead(forecast: Forecast, minute: number): LabeledValue {
   const {storms, stormAdvisories, isStormCoveragePartial, airborneMinutes} = forecast;
   const airborneMinute = Math.max(0, Math.min(minute, airborneMinutes));
   const remainingStorms = storms?.filter(storm => storm.endMin >= airborneMinute) ?? [];

@@ -8,10 +8,11 @@ import {
 
 const ANGLES = fc.integer({min: -180, max: 360});
 
-function buildViewport(spacingKm, width = 390, height = 620) {
+function buildViewport(spacingKm, width = 390, height = 620, lengthKm = 200) {
   return createViewport(
     {width, height, topInset: 140, bottomInset: 24},
     {columnCount: 71, rowCount: 61, spacingKm},
+    lengthKm,
   );
 }
 
@@ -23,6 +24,18 @@ test('the camera of a 200 km hop stays on its midpoint', () => {
 
 test('a 200 km hop spans over half of the screen’s width', () => {
   expect(200 * buildViewport(10).pointsPerKm).toBeGreaterThan(390 / 2);
+});
+
+test('a hop on a 320 by 640 screen leaves room for both airport codes', () => {
+  const visibleHeight = 210;
+
+  const {pointsPerKm} = buildViewport(10, 320, 164 + visibleHeight, 208);
+
+  expect(208 * pointsPerKm).toBeCloseTo(visibleHeight - 2 * 36);
+});
+
+test('a route that is far too long to fit does not reduce the scale', () => {
+  expect(buildViewport(50, 390, 620, 12_000).pointsPerKm).toBe(buildViewport(50).pointsPerKm);
 });
 
 test('the camera of a long flight follows the aircraft', () => {

@@ -5,7 +5,9 @@ import {DEGREES_PER_RADIAN} from 'utils/geometry/sphere';
 
 /** The corners of the visible area reach this share of the way to the edge of the weather. */
 const VISIBLE_COVERAGE_SHARE = 0.9;
+const MIN_SCALE_SHARE = 0.8;
 const AIRPORT_MARGIN_POINTS = 56;
+const LABEL_MARGIN_POINTS = 36;
 const MIN_VISIBLE_HEIGHT_POINTS = 140;
 
 interface MapLayout {
@@ -24,11 +26,17 @@ function computeVisibleHeight({height, topInset, bottomInset}: MapLayout): numbe
   return Math.max(height - topInset - bottomInset, MIN_VISIBLE_HEIGHT_POINTS);
 }
 
-/** Chooses the scale at which the weather of `grid` fills the visible area at any route angle. */
-export function createViewport(layout: MapLayout, grid: MapGrid): MapViewport {
+/**
+ * Chooses the scale at which the weather of `grid` fills the visible area at any route angle, or a
+ * slightly smaller one that shows the whole route with both airport codes.
+ */
+export function createViewport(layout: MapLayout, grid: MapGrid, lengthKm: number): MapViewport {
+  const visibleHeight = computeVisibleHeight(layout);
   const visibleDiameterKm = (grid.rowCount - 1) * grid.spacingKm * VISIBLE_COVERAGE_SHARE;
-  const pointsPerKm = Math.hypot(layout.width, computeVisibleHeight(layout)) / visibleDiameterKm;
-  return {...layout, pointsPerKm};
+  const weatherScale = Math.hypot(layout.width, visibleHeight) / visibleDiameterKm;
+  const routeScale = (Math.min(layout.width, visibleHeight) - 2 * LABEL_MARGIN_POINTS) / lengthKm;
+  const canFitRoute = routeScale >= weatherScale * MIN_SCALE_SHARE;
+  return {...layout, pointsPerKm: canFitRoute ? Math.min(routeScale, weatherScale) : weatherScale};
 }
 
 /** The camera follows the aircraft, and stops when an airport is in view. A short route fits. */
