@@ -22,6 +22,8 @@ def run_command(arguments: argparse.Namespace) -> None:
             raise build_usage_error(f"INPUT_DIRECTORY {input_directory} is not a directory")
         input_run = find_newest_run(input_directory, read_key_template())
         replace_derived_run(DirectoryStore(input_directory), input_run, output_directory)
+    except BrokenPipeError:
+        raise
     except OSError as error:
         path = error.filename or output_directory
         raise build_usage_error(f"cannot use {path}: {error.strerror}") from error
