@@ -1,6 +1,8 @@
 """The arguments of the commands. Parsing them imports no command."""
 
 import argparse
+import re
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import NoReturn
@@ -8,8 +10,11 @@ from typing import NoReturn
 from lullwing.domain.errors import ErrorCode, LullwingError
 from lullwing.domain.schedule import MAX_YEAR, MIN_YEAR
 
-ISO_DATE_LENGTH = len("2027-07-15")
-MAX_QUOTED_TIME_LENGTH = 40
+MAX_QUOTED_VALUE_LENGTH = 40
+ONE_DIGIT_HOUR_PATTERN = re.compile(r"[T ](?=\d:)")
+UTC_SUFFIX_PATTERN = re.compile(r" ?(UTC|GMT)$")
+# `fromisoformat` also accepts a date alone, and reads the offset of "2027-07-15+02:00" as a time.
+TIME_SEPARATOR_PATTERN = re.compile(r"\d[T ]\d")
 
 
 class OneLineErrorParser(argparse.ArgumentParser):
@@ -65,7 +70,10 @@ def configure_forecast_parser(parser: argparse.ArgumentParser) -> None:
         help="the output of the ingest command",
     )
     parser.add_argument(
-        "--cruise-fl", metavar="N", type=int, help="flight level (default: by distance)"
+        "--cruise-fl",
+        metavar="N",
+        type=parse_flight_level,
+        help="flight level (default: by distance)",
     )
     parser.add_argument(
         "--observations",
@@ -84,15 +92,22 @@ def configure_forecast_parser(parser: argparse.ArgumentParser) -> None:
 
 
 def parse_time(text: str) -> datetime:
-    text = text.strip().upper()
-    error = argparse.ArgumentTypeError(
+    """Parse ISO 8601 in either case, also with a one-digit hour or a UTC suffix."""
+    iso_text = ONE_DIGIT_HOUR_PATTERN.sub("T0", UTC_SUFFIX_PATTERN.sub("Z", text.strip().upper()))
+    with suppress(ValueError):
+        parsed = datetime.fromisoformat(iso_text)
+        if TIME_SEPARATOR_PATTERN.search(iso_text) and MIN_YEAR <= parsed.year <= MAX_YEAR:
+            return parsed
+    raise argparse.ArgumentTypeError(
         f"must be an ISO 8601 date and time in the years {MIN_YEAR} to {MAX_YEAR}, "
-        f"such as 2027-07-15T12:40, got {text[:MAX_QUOTED_TIME_LENGTH]!r}"
+        f"such as 2027-07-15T12:40, got {text[:MAX_QUOTED_VALUE_LENGTH]!r}"
     )
+
+
+def parse_flight_level(text: str) -> int:
     try:
-        parsed = datetime.fromisoformat(text)
+        return int(text.strip().upper().removeprefix("FL"))
     except ValueError:
-        raise error from None
-    if len(text) <= ISO_DATE_LENGTH or not MIN_YEAR <= parsed.year <= MAX_YEAR:
-        raise error
-    return parsed
+        raise argparse.ArgumentTypeError(
+            f"must be a flight level such as 350 or FL350, got {text[:MAX_QUOTED_VALUE_LENGTH]!r}"
+        ) from None

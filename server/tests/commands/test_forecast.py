@@ -62,19 +62,37 @@ def test_flight_outside_the_run_has_no_rating_and_unknown_storms(run_command):
     assert (forecast["overall"], forecast["storms"]) == (None, None)
 
 
-def test_cruise_level_and_now_are_applied(run_command):
-    _, output, _ = run_command(
-        "LHR", "JFK", "--cruise-fl", "310", "--now", "2022-11-07T04:00", "--json"
-    )
+@pytest.mark.parametrize("text", ["310", "FL310", " fl 310 "])
+def test_cruise_level_can_have_the_fl_prefix(run_command, text):
+    _, output, _ = run_command("LHR", "JFK", "--cruise-fl", text, "--json")
 
-    forecast = json.loads(output)
-    assert (forecast["cruiseFl"], forecast["builtAt"]) == (310, "2022-11-07T04:00:00Z")
+    assert json.loads(output)["cruiseFl"] == 310
 
 
-def test_text_output_has_local_times_and_the_disclaimer(run_command):
+@pytest.mark.parametrize(
+    "text", ["2022-11-07 0:00", "2022-11-07 05:00 utc", "2022-11-07T6:00+01:00", "20221107T0500Z"]
+)
+def test_spellings_of_one_time_give_the_same_takeoff(run_command, text):
+    _, output, _ = run_command("JFK", "LHR", "--departure", text, "--json")
+
+    assert json.loads(output)["takeoffAt"] == "2022-11-07T05:15:00Z"
+
+
+def test_now_without_an_offset_is_utc(run_command):
+    _, output, _ = run_command("JFK", "LHR", "--now", "2022-11-07T04:00", "--json")
+
+    assert json.loads(output)["builtAt"] == "2022-11-07T04:00:00Z"
+
+
+def test_text_output_has_local_times(run_command):
     _, output, _ = run_command("LHR", "JFK")
 
     assert "New York (JFK) · Mon 2022-11-07 08:00 local time" in output
+
+
+def test_text_output_ends_with_the_disclaimer(run_command):
+    _, output, _ = run_command("LHR", "JFK")
+
     assert output.endswith("Information only — follow your airline and crew.\n")
 
 
@@ -87,6 +105,7 @@ def test_text_output_has_local_times_and_the_disclaimer(run_command):
         ("LHR", "DESTINATION"),
         ("LHR JFK --departure tomorrow", "--departure"),
         ("LHR JFK --departure 2022-11-07", "--departure"),
+        ("LHR JFK --departure 2022-11-07+02:00", "--departure"),
         ("LHR JFK --departure 0001-01-01T00:00+14:00", "--departure"),
         ("LHR JFK --departure 2027-03-28T01:30", "departure"),
         ("LHR JFK --arrival 2022-11-07T04:00Z", "arrival"),
