@@ -38,7 +38,7 @@ def assemble_forecast(
     """Return the forecast without observations. `previous` must be for the same route."""
     path = weather.path
     flown_part = find_flown_part(path, previous, now) if previous else None
-    samples = classify_samples(weather.grid)
+    samples = classify_samples(path, weather.grid)
     if flown_part:
         samples = flown_part.merge_samples(samples)
     segments, gaps = build_segments(path, samples, gazetteer)

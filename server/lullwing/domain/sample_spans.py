@@ -11,8 +11,10 @@ from lullwing.domain.path import TimedPath
 from lullwing.domain.weather_records import EdrGrid
 
 JET_STREAM_MIN_WIND_MS = 30.0
+# Near 500 hPa. Shear below it comes from fronts and the ground, even under a jet stream.
+JET_STREAM_MIN_ALTITUDE_FT = 18_000
 
-# When samples share a minute, the last in this order wins: unknown never becomes smooth.
+# When samples share a minute, the last in this order is kept, so unknown is never smooth.
 INTENSITY_PRECEDENCE = (
     Intensity.SMOOTH,
     None,
@@ -45,15 +47,18 @@ class SampleSpan:
     to_km: int
 
 
-def classify_samples(grid: EdrGrid) -> list[Sample]:
+def classify_samples(path: TimedPath, grid: EdrGrid) -> list[Sample]:
+    jet_wind_mask = (grid.max_wind_aloft_ms >= JET_STREAM_MIN_WIND_MS) & (
+        path.samples.altitude_ft >= JET_STREAM_MIN_ALTITUDE_FT
+    )
     return [
         Sample(intensity)
         if intensity in (None, Intensity.SMOOTH)
-        else Sample(intensity, CAUSES[cause_index], wind_ms >= JET_STREAM_MIN_WIND_MS)
-        for intensity, cause_index, wind_ms in zip(
+        else Sample(intensity, CAUSES[cause_index], has_jet_wind)
+        for intensity, cause_index, has_jet_wind in zip(
             map(classify_edr, grid.edr.tolist()),
             grid.cause_indices.tolist(),
-            grid.max_wind_aloft_ms.tolist(),
+            jet_wind_mask.tolist(),
             strict=True,
         )
     ]

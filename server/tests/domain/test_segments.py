@@ -73,6 +73,15 @@ def test_jet_stream_is_named_only_with_a_wind_of_30_ms(wind_ms, expected):
 
 
 @pytest.mark.parametrize(
+    ("cruise_fl", "expected"), [(180, "the jet stream"), (179, "changing winds")]
+)
+def test_jet_stream_is_named_only_from_18000_ft(cruise_fl, expected):
+    [segment] = build_stub_forecast(LIGHT, plan=build_plan(filed_cruise_fl=cruise_fl)).segments
+
+    assert (segment.cause, segment.cause_text) == (Cause.JET_STREAM, expected)
+
+
+@pytest.mark.parametrize(
     ("percents", "cause", "route", "expected"),
     [
         ((0, 1), Cause.THERMAL, "SFO-JFK", "leaving San Francisco"),
