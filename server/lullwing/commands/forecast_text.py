@@ -118,8 +118,10 @@ def _list_storm_rows(forecast: Forecast) -> Iterator[Row]:
 
 
 def _list_advisory_rows(forecast: Forecast) -> Iterator[Row]:
-    if not forecast.storm_advisories:
-        yield "", "Unknown." if forecast.storm_advisories is None else "None near your route."
+    if forecast.storm_advisories is None:
+        yield "", "Unknown."
+    elif not forecast.storm_advisories:
+        yield "", "None so far. Advisories are issued only a few hours ahead."
     for advisory in forecast.storm_advisories or []:
         yield _format_minute(advisory.at_min), _format_position(advisory)
 

@@ -42,13 +42,23 @@ class FlownPart:
         if self.previous.storms is None:
             return storms
         passed = [storm for storm in self.previous.storms if storm.end_min <= self.minutes]
-        remaining = [storm for storm in storms or [] if storm.end_min > self.minutes]
-        return sorted(passed + remaining, key=lambda storm: storm.at_min)
+        added = [
+            storm
+            for storm in storms or []
+            if storm.end_min > self.minutes or self._is_in_previous_gap(storm)
+        ]
+        return sorted(passed + added, key=lambda storm: storm.at_min)
 
     def merge_storm_coverage(self, minute_ranges: list[Range]) -> list[Range]:
         if self.previous.storms is None or self.previous.is_storm_coverage_partial:
             return minute_ranges
         return merge_ranges([(0.0, min(self.minutes, self.path.airborne_minutes)), *minute_ranges])
+
+    def _is_in_previous_gap(self, storm: StormProximity) -> bool:
+        return any(
+            gap.start_min <= storm.start_min and storm.end_min <= gap.end_min
+            for gap in self.previous.coverage_gaps
+        )
 
 
 def find_flown_part(path: TimedPath, previous: Forecast, now: datetime) -> FlownPart | None:

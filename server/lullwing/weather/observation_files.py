@@ -74,6 +74,9 @@ def read_feed[Raw, Item](
         record_count=len(raw_records),
         skipped_count=len(raw_records) - len(records),
     )
+    # A format change can invalidate every storm record and no other, which must not read as none.
+    if not contents.items and contents.skipped_count > 1:
+        raise RefusedFileError(f"file has no items and {contents.skipped_count} invalid records")
     if contents.skipped_count:
         logger.warning(
             "%s: skipped %d invalid of %d records",

@@ -15,6 +15,7 @@ from tests.support.forecast_builders import build_plan
         ("KUL-SGN", "On the direct route"),
         ("MIA-ATL", "at the arrival airport"),
         ("JFK-BOS", "None are forecast."),
+        ("JFK-BOS", "None so far. Advisories are issued only a few hours ahead."),
         ("LAX-SYD", "Unknown for part of the flight."),
         ("LAX-SYD", "No forecast · "),
         ("SEA-ANC", "Thunderstorms within 100 km\n               Unknown.\n"),

@@ -60,6 +60,14 @@ def test_passed_storms_are_kept_and_storms_ahead_are_replaced():
     assert [round(storm.min_distance_km) for storm in forecast.storms] == [30, 80]
 
 
+def test_new_run_supplies_the_storms_of_a_flown_gap():
+    previous = build_stub_forecast(UNCOVERED, SMOOTH, storm_coverage=(0.5, 1))
+
+    forecast = build_stub_forecast(storm_distances_km=[70, 80], previous=previous, now=HALFWAY_AT)
+
+    assert [round(storm.min_distance_km) for storm in forecast.storms] == [70, 80]
+
+
 def test_storms_unknown_before_stay_unknown_for_the_flown_part():
     previous = build_stub_forecast(storm_coverage=None)
 

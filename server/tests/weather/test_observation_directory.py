@@ -68,8 +68,24 @@ def test_current_feeds_without_turbulence_or_storms_are_empty_not_unknown(tmp_pa
     assert count_records(tmp_path) == (0, 0)
 
 
-def test_duplicate_and_old_reports_are_omitted(tmp_path):
+@pytest.mark.parametrize(("invalid_count", "expected_count"), [(1, 0), (2, None)])
+def test_feed_without_storms_is_unknown_from_two_invalid_records(
+    tmp_path, invalid_count, expected_count
+):
+    invalid_storms = [build_sigmet(coords=None)] * invalid_count
+    write_sigmets(tmp_path, build_sigmet(hazard="ICE"), *invalid_storms)
+
+    assert count_records(tmp_path) == (None, expected_count)
+
+
+def test_duplicate_report_is_omitted(tmp_path):
+    write_reports(tmp_path, build_report_xml(), build_report_xml())
+
+    assert count_records(tmp_path) == (1, None)
+
+
+def test_old_report_is_omitted(tmp_path):
     old_report = build_report_xml(observed_at=START_TIME - timedelta(hours=4))
-    write_reports(tmp_path, build_report_xml(), build_report_xml(), old_report)
+    write_reports(tmp_path, build_report_xml(), old_report)
 
     assert count_records(tmp_path) == (1, None)
