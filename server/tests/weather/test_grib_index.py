@@ -28,6 +28,13 @@ def test_last_message_runs_to_the_end_of_the_file():
     assert parse_grib_index(INDEX_TEXT)[averaged_field] == ByteRange(500, None)
 
 
+@pytest.mark.parametrize("period", ["0-1 hour", "6-7 hour", "60-66 hour", "0-1 day"])
+def test_averaged_field_is_found_whatever_its_period(period):
+    index = parse_grib_index(f"1:0:d=2027010100:SHTFL:surface:{period} ave fcst:")
+
+    assert list(index) == [GribField("SHTFL", "surface", "ave")]
+
+
 def test_malformed_line_is_named():
     with pytest.raises(ValueError, match="line 3"):
         parse_grib_index(INDEX_TEXT + "3:900:d=20270")

@@ -56,6 +56,13 @@ def test_complete_coarse_run_does_not_replace_an_arriving_fine_run(tmp_path, cap
     assert "gfs.t00z.pgrb2.0p25.f060" in caplog.text
 
 
+@pytest.mark.parametrize("hours", [[0], [0, 1], [0, 3, 6], range(66), [*range(30), *range(31, 70)]])
+def test_cycle_that_is_being_uploaded_is_incomplete(tmp_path, hours):
+    create_empty_steps(tmp_path, hours, resolution="0p25")
+
+    assert list_complete_runs(tmp_path) == []
+
+
 def test_step_without_its_index_makes_the_run_incomplete(tmp_path, caplog):
     create_empty_steps(tmp_path, FULL_RUN_HOURS)
     next(tmp_path.rglob("*.f030.idx")).unlink()
