@@ -37,7 +37,7 @@ class LegWeather:
 
 
 def refresh_weather(leg: Leg, now: datetime) -> None:
-    """Bring the weather of an unsaved leg up to date."""
+    """Update the weather of an unsaved leg."""
     apply_weather(leg, compute_weather(leg, now), now)
 
 
@@ -108,10 +108,11 @@ def _is_outlook_current(weather: LegWeather) -> bool:
 
 
 def _compute_arrival_outlook(leg: Leg, now: datetime) -> ArrivalOutlook | None:
-    plan = leg.plan
+    """When no model run covers the arrival, keep a previous outlook that still describes it."""
+    plan, previous = leg.plan, leg.arrival_outlook
     source = get_services().weather_source
     outlook = build_arrival_outlook(source, plan.destination, plan.arrival_at)
-    # A run holds nothing for the hours before it.
-    if outlook is None and has_flight_ended(plan, leg.state.status, now):
-        return leg.arrival_outlook
-    return outlook
+    if outlook or previous is None:
+        return outlook
+    has_same_time = previous.at_arrival.valid_at == plan.arrival_at
+    return previous if has_same_time or has_flight_ended(plan, leg.state.status, now) else None

@@ -1,7 +1,7 @@
 """Moves a guest's flights into an account.
 
-A device's copy is untrusted, so it is only ever saved as a private leg. An active flight joins the
-shared leg instead when the flight source confirms it.
+A device's copy is untrusted, so it is only ever saved as a private leg. Before takeoff, a flight
+joins the shared leg instead when the flight source confirms it.
 """
 
 from collections.abc import Iterable, Sequence
@@ -34,8 +34,12 @@ class MergedFlights:
 
 
 def confirm_active_legs(guest_flights: Sequence[Flight], now: datetime) -> list[Leg]:
-    """Return unsaved legs from the sources for the guest's next live flights."""
-    active_legs = [flight.leg for flight in guest_flights if flight.leg.next_poll_at]
+    """Return unsaved legs from the sources for the guest's next live flights.
+
+    A flight past its takeoff is excluded, because a new forecast would lack its flown values.
+    """
+    guest_legs = [flight.leg for flight in guest_flights]
+    active_legs = [leg for leg in guest_legs if leg.next_poll_at and now < leg.plan.takeoff_at]
     active_legs.sort(key=lambda leg: leg.sched_dep)
     confirmed_legs = []
     for guest_leg in active_legs[:MAX_CONFIRMED_LEG_COUNT]:

@@ -168,6 +168,18 @@ def test_active_flight_joins_the_shared_leg(app, user_client, create_user_client
     assert (count_rows(app, Flight), count_rows(app, Leg)) == (2, 1)
 
 
+def test_merge_in_flight_keeps_the_flown_segments(user_client, services, clock, listed_detail):
+    clock.advance_time(hours=9)
+    services.weather_source.publish_model_run()
+
+    (url,) = merge_details(user_client, listed_detail)
+    run_flight_tasks()
+
+    forecast = get_detail(user_client, url)["forecast"]
+    assert forecast["modelRunAt"] > listed_detail["forecast"]["modelRunAt"]
+    assert forecast["segments"] == listed_detail["forecast"]["segments"]
+
+
 def test_only_the_next_active_flights_are_looked_up(app, user_client):
     details = [
         create_guest_detail(user_client, build_listed_input(date=f"2027-08-{day:02}"))

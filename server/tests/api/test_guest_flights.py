@@ -1,13 +1,17 @@
+from datetime import timedelta
+
 import pytest
 
 from lullwing.api.rate_limits import limiter
 from tests.support.flights import (
     ARRIVAL_AT,
+    DEPARTURE_AT,
     build_listed_input,
     build_manual_input,
     build_schedule,
     copy_detail,
     create_guest_detail,
+    hide_model_runs,
     omit_notifications,
     override_status,
     post_flight,
@@ -98,7 +102,52 @@ def test_failing_sources_keep_what_the_device_had(guest_client, services, clock,
     assert omit_notifications(refreshed) == omit_notifications(expected)
 
 
-def test_device_that_was_offline_learns_of_the_landing(guest_client, clock, detail):
+def test_flight_added_before_the_first_model_run_gets_its_forecast(guest_client, services):
+    with hide_model_runs(services.weather_source):
+        detail = create_guest_detail(guest_client, build_manual_input())
+    assert detail["flight"]["forecastState"] == "unavailable"
+
+    refreshed = refresh_guest_detail(guest_client, detail)
+
+    assert refreshed["flight"]["forecastState"] == "ready"
+    assert refreshed["arrivalWeather"]
+
+
+def test_missing_model_run_keeps_the_arrival_weather(guest_client, services, detail):
+    with hide_model_runs(services.weather_source):
+        refreshed = refresh_guest_detail(guest_client, detail)
+
+    assert refreshed["arrivalWeather"] == detail["arrivalWeather"]
+
+
+def test_edit_to_an_uncovered_arrival_time_removes_the_arrival_weather(guest_client, services):
+    detail = create_guest_detail(guest_client, build_manual_input())
+    services.weather_source.get_airport_weather = lambda *_: None
+    schedule = build_schedule(arrivalTime="23:05")
+
+    edited = refresh_guest_detail(guest_client, detail, schedule=schedule)
+
+    assert edited["arrivalWeather"] is None
+
+
+@pytest.mark.parametrize("leg_input", [build_listed_input(), build_manual_input()])
+def test_new_run_in_flight_keeps_flown_segments_and_passed_storms(
+    guest_client, services, clock, leg_input
+):
+    detail = create_guest_detail(guest_client, leg_input)
+    previous = detail["forecast"]
+    clock.now = DEPARTURE_AT + timedelta(hours=5)
+    services.weather_source.publish_model_run()
+
+    forecast = refresh_guest_detail(guest_client, detail)["forecast"]
+
+    new_run_forecast = create_guest_detail(guest_client, leg_input)["forecast"]
+    assert forecast["modelRunAt"] == new_run_forecast["modelRunAt"]
+    assert forecast["segments"] == previous["segments"] != new_run_forecast["segments"]
+    assert forecast["storms"] == previous["storms"]
+
+
+def test_refresh_days_after_the_arrival_reports_the_landing(guest_client, clock, detail):
     clock.advance_time(days=3)
 
     refreshed = refresh_guest_detail(guest_client, detail)

@@ -128,6 +128,14 @@ def spy_on_sources(services):
     )
 
 
+@contextmanager
+def hide_model_runs(weather_spy):
+    """Make the source report that no model run is published."""
+    weather_spy.get_latest_model_run = lambda: None
+    yield
+    del weather_spy.get_latest_model_run
+
+
 def get_engine(app):
     with app.app_context():
         return db.engine

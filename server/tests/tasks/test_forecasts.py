@@ -18,6 +18,7 @@ from tests.support.flights import (
     build_schedule,
     get_detail,
     get_summary,
+    hide_model_runs,
     override_status,
     run_flight_tasks,
     spy_on_sources,
@@ -141,6 +142,19 @@ def test_unavailable_forecast_is_built_when_the_source_recovers(
     weather.set_mode("normal")
 
     assert update_detail(url)["flight"]["forecastState"] == "ready"
+
+
+def test_flight_added_before_the_first_model_run_gets_its_forecast(
+    user_client, weather, update_detail
+):
+    with hide_model_runs(weather):
+        url = add_flight(user_client, build_manual_input())
+        assert update_detail(url)["flight"]["forecastState"] == "unavailable"
+
+    detail = update_detail(url)
+
+    assert detail["flight"]["forecastState"] == "ready"
+    assert detail["arrivalWeather"]
 
 
 def test_cancellation_stops_forecasts(services, weather, url, update_detail):
