@@ -64,12 +64,17 @@ def _select_arrival_verb(flight: FlightSnapshot) -> str:
 
 def _build_departure(flight: FlightSnapshot) -> LiveStop:
     state, airport = flight.state, flight.schedule.origin
-    verb = "Departs" if flight.progress.status in STATUSES_AT_GATE else "Departed"
     values = {"Terminal": state.term_dep, "Gate": state.gate_dep}
     return LiveStop(
-        heading=f"{verb} {airport.city}",
+        heading=f"{_select_departure_verb(flight)} {airport.city}",
         airport=airport,
         gate_time=flight.progress.departure_at,
         scheduled_at=flight.schedule.departure_at,
         values_by_label=values if flight.has_live_status else {},
     )
+
+
+def _select_departure_verb(flight: FlightSnapshot) -> str:
+    if flight.progress.status not in STATUSES_AT_GATE:
+        return "Departed"
+    return "Departs" if flight.taken_at < flight.progress.departure_at else "Was due to leave"

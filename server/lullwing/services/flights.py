@@ -20,8 +20,9 @@ from lullwing.models.notification import IS_PLANNED_KIND, Notification
 from lullwing.models.user import User
 from lullwing.services.leg_store import save_private_leg, save_shared_leg
 from lullwing.services.legs import edit_schedule
+from lullwing.services.sharing import get_active_share_token
 
-# While its row exists, a repeated merge does not bring a deleted flight back.
+# While its row exists, a repeated merge does not restore a deleted flight.
 DELETED_FLIGHT_RETENTION_DAYS = 7
 
 SELECT_FLIGHTS = (
@@ -106,6 +107,8 @@ def add_flight(user_id: UUID, leg: Leg, now: datetime) -> tuple[Flight, bool]:
 
 
 def reschedule_flight(flight: Flight, schedule: LocalSchedule, now: datetime) -> None:
+    # A later arrival must not reactivate an expired link.
+    flight.share_token = get_active_share_token(flight, now)
     edit_schedule(flight.leg, schedule, now)
     if flight.leg.sched_dep > now:
         flight.marked_landed_at = None
@@ -131,7 +134,7 @@ def soft_delete_flight(flight: Flight, now: datetime) -> None:
 
 
 def delete_unused_rows(now: datetime) -> None:
-    """Delete the flights that were soft-deleted long enough ago, and the legs with no flight."""
+    """Delete the soft-deleted flights past their retention period, and the legs with no flight."""
     deleted_before = now - timedelta(days=DELETED_FLIGHT_RETENTION_DAYS)
     db.session.execute(delete(Flight).where(Flight.deleted_at <= deleted_before))
     db.session.execute(delete(Leg).where(~exists().where(Flight.leg_id == Leg.id)))

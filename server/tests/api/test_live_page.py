@@ -91,6 +91,16 @@ def test_manual_flight_has_a_labelled_estimate_that_moves(user_client, guest_cli
     assert "Estimated position over Nevada" in text
 
 
+@pytest.mark.parametrize(("offset_minutes", "verb"), [(-1, "Departs"), (0, "Was due to leave")])
+def test_unreported_departure_is_worded_by_its_time(
+    user_client, guest_client, clock, offset_minutes, verb
+):
+    page_path = share_flight(user_client, add_flight(user_client, build_manual_input()))
+    clock.now = DEPARTURE_AT + timedelta(minutes=offset_minutes)
+
+    assert f"{verb} San Francisco" in get_page_text(guest_client, page_path)
+
+
 def test_cancelled_flight_shows_no_gate(guest_client, services, page_path):
     poll_status(services, status="cancelled")
 

@@ -4,7 +4,14 @@ import pytest
 
 from lullwing.services.sharing import SHARE_HOURS_AFTER_ARRIVAL
 from tests.support.accounts import get_error, map_concurrently
-from tests.support.flights import ARRIVAL_AT, add_flight, get_summary, read_json
+from tests.support.flights import (
+    ARRIVAL_AT,
+    add_flight,
+    build_manual_input,
+    build_schedule,
+    get_summary,
+    read_json,
+)
 from tests.support.notifications import poll_status
 from tests.support.sharing import share_flight
 
@@ -90,3 +97,13 @@ def test_expired_flight_has_no_link_and_gets_no_new_one(user_client, clock, flig
 
     assert get_summary(user_client, flight_url)["shareToken"] is None
     assert get_error(user_client.post(f"{flight_url}/share")) == (422, "invalidRequest")
+
+
+def test_later_schedule_does_not_reactivate_an_expired_link(user_client, guest_client, clock):
+    flight_url = add_flight(user_client, build_manual_input())
+    page_path = share_flight(user_client, flight_url)
+    clock.now = EXPIRES_AT
+
+    read_json(user_client.patch(flight_url, json={"schedule": build_schedule(date="2027-07-22")}))
+
+    assert is_unavailable(guest_client.get(page_path))
