@@ -6,7 +6,7 @@ from lullwing.api.authentication import get_current_user
 from lullwing.api.endpoint import Access, define_endpoint
 from lullwing.api.schemas.accounts import Account, AccountChanges, PurchaseRequest
 from lullwing.context import get_current_time
-from lullwing.models.base import db
+from lullwing.models.base import db, release_connection
 from lullwing.models.user import User
 from lullwing.services.accounts import delete_user, update_user_settings
 from lullwing.services.announcements import announce_revoked_links
@@ -64,6 +64,7 @@ def delete_account() -> None:
 def create_purchase(body: PurchaseRequest) -> Account:
     """Verify a store receipt and record its entitlement."""
     user = get_current_user()
+    release_connection()
     record_purchase(user, body.receipt)
     db.session.commit()
     return serialize_account(user)

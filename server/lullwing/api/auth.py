@@ -80,7 +80,7 @@ def delete_session() -> None:
 def _send_code(email: str) -> None:
     now = get_current_time()
     previous_sent_at = start_resend_interval(email, now)
-    # Releases the connection, so that a slow SMTP server cannot exhaust the pool.
+    # Committing before the SMTP call keeps a slow mail server from exhausting the connection pool.
     db.session.commit()
     try:
         issue_code(email, now)

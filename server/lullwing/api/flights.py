@@ -1,7 +1,4 @@
-"""The flights of the signed-in user.
-
-A source call can take seconds, so a view commits before it, and holds no connection or lock.
-"""
+"""The flights of the signed-in user."""
 
 from datetime import datetime
 from uuid import UUID
@@ -13,6 +10,7 @@ from lullwing.api.endpoint import Access, define_endpoint
 from lullwing.api.flight_inputs import apply_flight_changes, build_requested_leg
 from lullwing.api.flight_presenter import build_flight_summary, load_account_detail
 from lullwing.api.flight_restorer import restore_flight
+from lullwing.api.rate_limits import limit_merge_requests
 from lullwing.api.schemas.flight_requests import (
     MAX_MERGE_BODY_BYTES,
     FlightChanges,
@@ -23,15 +21,16 @@ from lullwing.api.schemas.flight_requests import (
 )
 from lullwing.api.schemas.flights import FlightDetail, FlightList
 from lullwing.context import get_current_time
-from lullwing.models.base import db
+from lullwing.models.base import db, release_connection
 from lullwing.services.announcements import announce_flight_changes, announce_revoked_links
 from lullwing.services.flights import (
     add_flight,
+    load_flight,
     load_flights,
     lock_flight,
     soft_delete_flight,
 )
-from lullwing.services.leg_store import load_legs, lock_leg
+from lullwing.services.leg_store import lock_leg
 from lullwing.services.leg_weather import compute_weather
 from lullwing.services.merge import confirm_active_legs, merge_guest_flights
 from lullwing.services.notifications import schedule_edited_flight, schedule_new_flights
@@ -54,7 +53,7 @@ def list_flights() -> FlightList:
 def create_flight(body: FlightCreateRequest) -> FlightCreateResult:
     """Track a leg."""
     now = get_current_time()
-    db.session.commit()
+    release_connection()
     leg = build_requested_leg(body.leg, now, include_pro_data=True)
     flight, is_new = add_flight(get_current_user().id, leg, now)
     schedule_new_flights([flight.id], now)
@@ -66,11 +65,12 @@ def create_flight(body: FlightCreateRequest) -> FlightCreateResult:
 
 
 @blueprint.post("/flights/merge")
+@limit_merge_requests
 @define_endpoint(Access.TOKEN, max_body_bytes=MAX_MERGE_BODY_BYTES)
 def merge_flights(body: MergeRequest) -> MergeResult:
     """Move guest flights into the account."""
     now = get_current_time()
-    db.session.commit()
+    release_connection()
     details_by_id = {detail.flight.id: detail for detail in body.details}
     guest_flights = [restore_flight(detail, now) for detail in details_by_id.values()]
     confirmed_legs = confirm_active_legs(guest_flights, now)
@@ -100,7 +100,7 @@ def update_flight(flight_id: UUID, body: FlightChanges) -> FlightDetail:
     schedule_edited_flight(flight_id, now)
     db.session.commit()
     if body.schedule:
-        _rebuild_weather(flight.leg_id, now)
+        _rebuild_weather(flight_id, now)
     announce_flight_changes([flight_id])
     return load_account_detail(get_current_user(), flight_id, now)
 
@@ -117,11 +117,11 @@ def delete_flight(flight_id: UUID) -> None:
     announce_revoked_links([share_token])
 
 
-def _rebuild_weather(leg_id: UUID, now: datetime) -> None:
-    for leg in load_legs([leg_id]):
-        db.session.commit()
-        weather = compute_weather(leg, now)
-        # Waits for any other holder, whose lock would make `store_weather` skip the leg.
-        lock_leg(leg_id)
-        store_weather({leg_id: weather}, now)
-        db.session.commit()
+def _rebuild_weather(flight_id: UUID, now: datetime) -> None:
+    leg = load_flight(get_current_user().id, flight_id).leg
+    release_connection()
+    weather = compute_weather(leg, now)
+    # Waits for any other transaction, whose lock would make `store_weather` skip the leg.
+    lock_leg(leg.id)
+    store_weather({leg.id: weather}, now)
+    db.session.commit()

@@ -16,9 +16,11 @@ from lullwing.domain.errors import LullwingError
 from lullwing.services.sessions import decode_session_id
 
 SESSION_REQUESTS_PER_MINUTE = 600
+# The app sends 2,000 flights in about 100 batches, and all of them again after an interruption.
+SESSION_MERGES_PER_HOUR = 500
 # Passengers on airport or cabin Wi-Fi share one address.
 GUEST_REQUESTS_PER_MINUTE = 600
-# These three admit 500 viewers of one live page who share an address.
+# These three allow 500 viewers of one live page who share an address.
 PAGE_REQUESTS_PER_MINUTE = 3000
 PAGE_FILE_REQUESTS_PER_MINUTE = 12_000
 SOCKET_CONNECTIONS_PER_MINUTE = 3000
@@ -59,6 +61,9 @@ limiter = Limiter(
 )
 
 limit_guest_requests = limiter.shared_limit(f"{GUEST_REQUESTS_PER_MINUTE} per minute", "guest")
+limit_merge_requests = limiter.limit(
+    f"{SESSION_MERGES_PER_HOUR} per hour", key_func=_get_session_key
+)
 limit_page_requests = limiter.limit(f"{PAGE_REQUESTS_PER_MINUTE} per minute")
 limit_page_file_requests = limiter.limit(f"{PAGE_FILE_REQUESTS_PER_MINUTE} per minute")
 limit_code_requests = limiter.limit(f"{CLIENT_CODE_REQUESTS_PER_HOUR} per hour")

@@ -10,7 +10,7 @@ from lullwing.context import get_current_time, get_services
 from lullwing.domain.errors import ErrorCode, LullwingError
 from lullwing.domain.map_records import RouteMap
 from lullwing.domain.rebuild_rules import is_forecast_open
-from lullwing.models.base import db
+from lullwing.models.base import release_connection
 from lullwing.serialization import JsonModel
 from lullwing.services.entitlements import has_pro_access
 from lullwing.services.flights import load_flight
@@ -33,6 +33,5 @@ def get_route_map(flight_id: UUID) -> RouteMapResult:
         raise LullwingError(ErrorCode.PRO_REQUIRED, "the route map requires Pro")
     leg = load_flight(user.id, flight_id).leg
     forecast = leg.forecast if is_forecast_open(leg.get_forecast_state(now)) else None
-    # Releases the connection before the weather source is called.
-    db.session.commit()
+    release_connection()
     return RouteMapResult(map=build_route_map(get_services().weather_source, leg.plan, forecast))

@@ -73,3 +73,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+
+
+def release_connection() -> None:
+    """End a transaction that has only read, so that a slow call holds no pooled connection.
+
+    It commits, because a rollback would expire the loaded rows.
+    """
+    db.session.commit()

@@ -7,7 +7,7 @@ from uuid import UUID
 from celery import shared_task
 
 from lullwing.context import get_current_time
-from lullwing.models.base import db
+from lullwing.models.base import db, release_connection
 from lullwing.services.announcements import announce_weather_changes
 from lullwing.services.leg_store import load_legs
 from lullwing.services.leg_weather import compute_weather
@@ -35,14 +35,13 @@ def enqueue_due_rebuilds() -> None:
 @shared_task
 def rebuild_forecasts(leg_ids: list[UUID]) -> None:
     legs = load_legs(leg_ids)
-    # No transaction stays open during the source calls.
-    db.session.commit()
+    release_connection()
     weather_by_leg_id = {}
     for leg in legs:
         try:
             weather_by_leg_id[leg.id] = compute_weather(leg, get_current_time())
         except Exception:
-            # The rest of the batch goes on. This leg is due again when its claim expires.
+            # The rest of the batch continues. This leg is due again when its claim expires.
             logger.exception("Weather update of leg %s raised", leg.id)
     changed_leg_ids = store_weather(weather_by_leg_id, get_current_time())
     db.session.commit()

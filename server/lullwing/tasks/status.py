@@ -6,7 +6,7 @@ from uuid import UUID
 from celery import shared_task
 
 from lullwing.context import get_current_time
-from lullwing.models.base import db
+from lullwing.models.base import db, release_connection
 from lullwing.services.announcements import announce_status_change
 from lullwing.services.leg_store import load_legs
 from lullwing.services.status_polls import (
@@ -30,11 +30,10 @@ def enqueue_due_polls() -> None:
 @shared_task
 def poll_legs(leg_ids: list[UUID]) -> None:
     legs = load_legs(leg_ids)
-    # No transaction stays open during the source calls.
-    db.session.commit()
+    release_connection()
     for leg_id, reply in fetch_statuses(legs, get_current_time()):
         has_changed = record_status(leg_id, reply, get_current_time())
         db.session.commit()
         if has_changed:
             announce_status_change(leg_id)
-            db.session.commit()
+            release_connection()

@@ -9,11 +9,13 @@ from redis import Redis
 from lullwing.api import rate_limits
 from lullwing.api.rate_limits import limiter
 from tests.support.accounts import create_token_client, get_error, sign_in
+from tests.support.flights import post_merge
 from tests.support.sockets import build_device_auth, serve_sockets
 
 VIEWER_COUNT = 500
 # The first load, the reload on connecting, the timer and three status changes.
 PAGE_LOADS_PER_VIEWER_MINUTE = 6
+MERGE_BATCH_COUNT = 2000 // 20
 
 
 @pytest.fixture
@@ -91,6 +93,22 @@ def test_each_session_has_one_limit_across_routes(app, user_client, exhaust_used
     assert sign_in(app).get("/flights").status_code == 200
 
 
+def test_merges_have_their_own_limit_per_session(app, user_client, exhaust_used_limits):
+    post_merge(user_client, [])
+    exhaust_used_limits()
+
+    assert get_error(post_merge(user_client, [])) == (429, "rateLimited")
+    assert user_client.get("/flights").status_code == 200
+    assert post_merge(sign_in(app), []).status_code == 200
+
+
+def test_merge_limit_allows_2000_flights_and_a_retry(user_client, applied_amounts):
+    post_merge(user_client, [])
+
+    assert applied_amounts == [rate_limits.SESSION_MERGES_PER_HOUR]
+    assert applied_amounts[0] >= 2 * MERGE_BATCH_COUNT
+
+
 def test_invalid_tokens_share_the_limit_of_their_address(app, exhaust_used_limits):
     create_token_client(app, "first").get("/account")
     exhaust_used_limits()
@@ -98,7 +116,7 @@ def test_invalid_tokens_share_the_limit_of_their_address(app, exhaust_used_limit
     assert create_token_client(app, "second").get("/account").status_code == 429
 
 
-def test_limits_admit_500_viewers_at_one_address(app):
+def test_limits_allow_500_viewers_at_one_address(app):
     static_directory = Path(app.blueprints["live_page"].static_folder)
     file_count = sum(path.is_file() for path in static_directory.rglob("*"))
 
