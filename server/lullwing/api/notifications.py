@@ -7,7 +7,7 @@ from lullwing.api.endpoint import Access, define_endpoint
 from lullwing.context import get_current_time
 from lullwing.domain.notification_records import NotificationMessage
 from lullwing.serialization import JsonModel
-from lullwing.services.notifications import load_recent_messages
+from lullwing.services.notification_history import load_recent_messages
 
 blueprint = Blueprint("notifications", __name__)
 

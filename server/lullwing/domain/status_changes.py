@@ -74,7 +74,7 @@ def merge_report(state: LegState, report: StatusReport, diverted_to: Airport | N
     )
 
 
-def announce_changes(
+def detect_changes(
     schedule: FlightPlan, old: LegState, new: LegState, now: datetime
 ) -> tuple[LegState, list[StatusChange]]:
     """Return `new` with its announced values updated, and the events that lead to it from `old`."""
@@ -91,6 +91,19 @@ def announce_changes(
     elif time_change:
         new = replace(new, announced_arr=plan.arrival_at)
     return new, [change for change in changes if change]
+
+
+def resolve_event_time(kind: EventKind, state: LegState, polled_at: datetime) -> datetime:
+    """Return the time that the source reported for an event, at most `polled_at`."""
+    landed_at = state.act_landing or state.act_arr
+    reported_time_by_kind = {
+        EventKind.DEPART: state.act_dep,
+        EventKind.TAKEOFF: state.act_takeoff,
+        # A diversion has no reported time, but it must not be listed after the landing.
+        EventKind.DIVERT: landed_at,
+        EventKind.LAND: landed_at,
+    }
+    return min(reported_time_by_kind.get(kind) or polled_at, polled_at)
 
 
 def _advance_status(current: FlightStatus, reported: FlightStatus | None) -> FlightStatus:

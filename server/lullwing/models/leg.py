@@ -82,7 +82,7 @@ class Leg(Base):
     rebuild_claimed_until: Mapped[datetime | None]
 
     events: Mapped[list[StatusEvent]] = relationship(
-        order_by=StatusEvent.id.desc(), passive_deletes="all"
+        order_by=(StatusEvent.at.desc(), StatusEvent.id.desc()), passive_deletes="all"
     )
     """Newest first."""
 

@@ -12,7 +12,7 @@ from lullwing.models.base import Base
 
 
 class StatusEvent(Base):
-    """A stored `StatusChange`. `at` is the time of the poll that found it."""
+    """A stored `StatusChange`. `at` is its reported time, else the time of the poll."""
 
     __tablename__ = "status_events"
 

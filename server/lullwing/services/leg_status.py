@@ -15,7 +15,7 @@ from lullwing.domain.leg_records import (
 )
 from lullwing.domain.leg_state import STATUSES_AT_GATE
 from lullwing.domain.poll_schedule import compute_next_poll_at
-from lullwing.domain.status_changes import StatusChange, announce_changes, merge_report
+from lullwing.domain.status_changes import StatusChange, detect_changes, merge_report
 from lullwing.interfaces import SourceUnavailableError
 from lullwing.models.leg import Leg
 from lullwing.services.leg_search import find_reported_airport
@@ -71,7 +71,7 @@ def apply_status(leg: Leg, reply: StatusReply, now: datetime) -> list[StatusChan
         icao = report.diverted_to_icao
         new_state = merge_report(leg.state, report, find_reported_airport(icao) if icao else None)
         leg.last_refreshed_at = now
-    leg.state, changes = announce_changes(leg.schedule, leg.state, new_state, now)
+    leg.state, changes = detect_changes(leg.schedule, leg.state, new_state, now)
     if reply.inbound_leg:
         leg.inbound_leg = reply.inbound_leg
     if reply.recent_arrivals is not None:

@@ -20,8 +20,8 @@ from lullwing.models.status_event import StatusEvent
 from lullwing.models.user import User
 from lullwing.services.entitlements import has_pro_access
 from lullwing.services.flight_snapshots import build_flight_snapshot
+from lullwing.services.notification_history import build_sent_message
 from lullwing.services.notification_messages import write_planned_text
-from lullwing.services.notifications import build_sent_message
 
 NOTIFICATION_BATCH_SIZE = 50
 

@@ -1,18 +1,14 @@
-"""Keeps the notification rows in step with their flights, and reads them."""
+"""Creates notification rows, and synchronizes their times and states with their flights."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, select
 
 from lullwing.domain.alert_rules import select_alert_kinds
-from lullwing.domain.notification_records import (
-    NotificationKind,
-    NotificationMessage,
-    NotificationState,
-)
+from lullwing.domain.notification_records import NotificationKind, NotificationState
 from lullwing.domain.notification_schedule import (
     NEW_FLIGHT_STATES,
     NotificationStates,
@@ -23,10 +19,6 @@ from lullwing.models.base import db
 from lullwing.models.flight import Flight
 from lullwing.models.notification import IS_PLANNED_KIND, Notification
 from lullwing.models.status_event import StatusEvent
-
-RECENT_NOTIFICATION_HOURS = 24
-MAX_RECENT_NOTIFICATION_COUNT = 50
-NOTIFICATION_RETENTION_DAYS = 30
 
 
 def schedule_new_flights(flight_ids: Collection[UUID], now: datetime) -> None:
@@ -45,40 +37,9 @@ def schedule_leg_changes(leg_id: UUID, events: Sequence[StatusEvent], now: datet
     event_kinds = [event.kind for event in events]
     for flight in flights:
         kinds = select_alert_kinds(event_kinds, flight.marked_landed_at is not None)
-        db.session.add_all(_build_alert(flight, event) for event in events if event.kind in kinds)
-
-
-def load_recent_messages(user_id: UUID, now: datetime) -> list[NotificationMessage]:
-    """Return the latest sent notifications of the user's flights, oldest first."""
-    rows = db.session.scalars(
-        select(Notification)
-        .join(Flight)
-        .where(
-            Flight.user_id == user_id,
-            Flight.deleted_at.is_(None),
-            Notification.sent_at >= now - timedelta(hours=RECENT_NOTIFICATION_HOURS),
+        db.session.add_all(
+            _build_alert(flight, event, now) for event in events if event.kind in kinds
         )
-        .order_by(Notification.sent_at.desc(), Notification.id.desc())
-        .limit(MAX_RECENT_NOTIFICATION_COUNT)
-    ).all()
-    return [build_sent_message(row, row.title, row.body) for row in reversed(rows)]
-
-
-def delete_old_notifications(now: datetime) -> None:
-    scheduled_before = now - timedelta(days=NOTIFICATION_RETENTION_DAYS)
-    db.session.execute(delete(Notification).where(Notification.scheduled_for <= scheduled_before))
-
-
-def build_sent_message(row: Notification, title: str, body: str) -> NotificationMessage:
-    return NotificationMessage(
-        id=row.message_id,
-        flight_id=row.flight_id,
-        kind=row.kind,
-        state=NotificationState.SENT,
-        scheduled_for=row.scheduled_for,
-        title=title,
-        body=body,
-    )
 
 
 def _lock_flights(condition: ColumnElement[bool]) -> Sequence[Flight]:
@@ -122,7 +83,7 @@ def _build_row(flight: Flight, kind: NotificationKind, event_id: int | None = No
     return Notification(message_id=message_id, flight_id=flight.id, kind=kind, event_id=event_id)
 
 
-def _build_alert(flight: Flight, event: StatusEvent) -> Notification:
+def _build_alert(flight: Flight, event: StatusEvent, now: datetime) -> Notification:
     row = _build_row(flight, NotificationKind.ALERT, event.id)
-    row.scheduled_for, row.state = event.at, NotificationState.PENDING
+    row.scheduled_for, row.state = now, NotificationState.PENDING
     return row

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from lullwing.domain.status_changes import resolve_event_time
 from lullwing.models.base import db
 from lullwing.models.flight import IS_LEG_TRACKED
 from lullwing.models.leg import Leg
@@ -61,7 +62,12 @@ def record_status(leg_id: UUID, reply: StatusReply, now: datetime) -> bool:
     changes = apply_status(leg, reply, now)
     if _get_visible_values(leg) == old_values:
         return False
-    events = [StatusEvent(leg_id=leg_id, at=now, **vars(change)) for change in changes]
+    events = [
+        StatusEvent(
+            leg_id=leg_id, at=resolve_event_time(change.kind, leg.state, now), **vars(change)
+        )
+        for change in changes
+    ]
     db.session.add_all(events)
     db.session.flush()
     schedule_leg_changes(leg_id, events, now)

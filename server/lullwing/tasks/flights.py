@@ -5,7 +5,7 @@ from celery import shared_task
 from lullwing.context import get_current_time
 from lullwing.models.base import db
 from lullwing.services.flights import delete_unused_rows
-from lullwing.services.notifications import delete_old_notifications
+from lullwing.services.notification_history import delete_old_notifications
 
 
 @shared_task

@@ -2,7 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from lullwing.services.notifications import MAX_RECENT_NOTIFICATION_COUNT, RECENT_NOTIFICATION_HOURS
+from lullwing.services.notification_history import (
+    MAX_RECENT_NOTIFICATION_COUNT,
+    RECENT_NOTIFICATION_HOURS,
+)
 from tests.support.flights import (
     ARRIVAL_AT,
     DEPARTURE_AT,
@@ -118,9 +121,16 @@ def test_list_holds_the_text_that_was_sent(user_client, services):
     ]
 
 
-def test_list_omits_other_users_and_deleted_flights(user_client, create_user_client, services):
-    url = add_notified_flight(user_client)
+def test_list_omits_other_users(user_client, create_user_client, services):
     add_notified_flight(create_user_client("grace@example.com"))
+
+    send_notifications(services, PREFLIGHT_AT)
+
+    assert list_sent(user_client) == []
+
+
+def test_list_omits_deleted_flights(user_client, services):
+    url = add_notified_flight(user_client)
     send_notifications(services, PREFLIGHT_AT)
 
     user_client.delete(url)

@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from lullwing.domain.leg_records import FlightStatus, StatusReport
 from lullwing.domain.leg_state import LegState, build_expected_plan
-from lullwing.domain.status_changes import StatusChange, announce_changes, merge_report
+from lullwing.domain.status_changes import StatusChange, detect_changes, merge_report
 from lullwing.reference.airports import get_airport
 from tests.support.leg_states import BLOCK_MINUTES, SCHEDULE, compute_time
 
@@ -18,7 +18,7 @@ class PolledLeg:
         report = StatusReport(now, status and FlightStatus(status), **values)
         diverted_to = report.diverted_to_icao and get_airport(report.diverted_to_icao)
         merged = merge_report(self.state, report, diverted_to)
-        self.state, changes = announce_changes(SCHEDULE, self.state, merged, now)
+        self.state, changes = detect_changes(SCHEDULE, self.state, merged, now)
         return changes
 
     def collect_kinds(self, minutes, status=None, **values):

@@ -3,7 +3,7 @@
 import time
 
 WAIT_TIMEOUT_SECONDS = 180
-POLL_INTERVAL_SECONDS = 0.2
+POLL_INTERVAL_SECONDS = 0.05
 
 
 def wait_until(is_satisfied):

@@ -4,7 +4,7 @@ from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
 from lullwing.models.notification import Notification
 from lullwing.services.flights import DELETED_FLIGHT_RETENTION_DAYS
-from lullwing.services.notifications import NOTIFICATION_RETENTION_DAYS
+from lullwing.services.notification_history import NOTIFICATION_RETENTION_DAYS
 from lullwing.tasks.flights import prune_flights
 from tests.support.accounts import count_rows
 from tests.support.flights import add_flight, build_manual_input

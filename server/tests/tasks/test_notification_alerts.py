@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from sqlalchemy import update
 
@@ -48,6 +50,16 @@ def test_status_event_sends_an_alert(services, overrides, expected_title):
     poll_status(services, **overrides)
 
     assert list_titles(send_notifications(services)) == [expected_title]
+
+
+@pytest.mark.usefixtures("pro_flight_url")
+def test_alert_after_a_polling_gap_is_sent_with_the_time_of_the_poll(services, clock):
+    clock.now = DEPARTURE_AT + timedelta(minutes=90)
+    poll_status(services)
+
+    (alert,) = send_notifications(services)
+
+    assert (alert.title, alert.scheduled_for) == ("UA 523 is in the air", clock.now)
 
 
 def test_purchase_between_the_event_and_the_send_gets_the_alert(user_client, services):
