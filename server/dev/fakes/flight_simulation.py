@@ -13,7 +13,7 @@ from lullwing.reference.airports import get_airport
 from lullwing.serialization import JsonModel
 
 GATE_LEAD_HOURS = 72
-DIVERSION_BLOCK_SHARE = 0.75
+DIVERSION_BLOCK_FRACTION = 0.75
 
 
 class LegOverrides(JsonModel):
@@ -42,7 +42,9 @@ def simulate_status(
     reports_landing = FlightStatus.LANDED in (entry.last_status, overrides.status)
     last_contact_at = now if reports_landing else min(now, plan.landing_at - timedelta(minutes=1))
     report = replace(_build_report(entry, plan, last_contact_at), reported_at=now)
-    diverts_at = plan.departure_at + timedelta(minutes=plan.block_minutes * DIVERSION_BLOCK_SHARE)
+    diverts_at = plan.departure_at + timedelta(
+        minutes=plan.block_minutes * DIVERSION_BLOCK_FRACTION
+    )
     diverted_to = overrides.diverted_to or (entry.diverted_to if now >= diverts_at else None)
     if diverted_to or overrides.status is FlightStatus.DIVERTED:
         report = _divert_report(report, diverted_to)
@@ -68,9 +70,9 @@ def compute_status(plan: FlightPlan, now: datetime) -> FlightStatus:
 def compute_position(plan: FlightPlan, now: datetime) -> Position | None:
     if compute_status(plan, now) is not FlightStatus.AIRBORNE:
         return None
-    flown_share = (now - plan.takeoff_at) / (plan.landing_at - plan.takeoff_at)
+    flown_fraction = (now - plan.takeoff_at) / (plan.landing_at - plan.takeoff_at)
     great_circle = GreatCircle.from_endpoints(plan.origin, plan.destination)
-    lat, lon = great_circle.compute_positions(flown_share * plan.distance_km)
+    lat, lon = great_circle.compute_positions(flown_fraction * plan.distance_km)
     return Position(float(lat), float(lon))
 
 

@@ -65,7 +65,7 @@ def _restore_state(detail: FlightDetail, filed_cruise_fl: int | None) -> LegStat
 
 
 def _restore_reported_status(summary: FlightSummary) -> FlightStatus:
-    """Undo the two statuses that can come from elsewhere: the clock, and the user's mark."""
+    """Return the source's status, without clock-derived boarding or a user-marked landing."""
     if summary.marked_landed_at and summary.is_takeoff_reported:
         return FlightStatus.DIVERTED if summary.diverted_to else FlightStatus.AIRBORNE
     if summary.marked_landed_at or summary.status is FlightStatus.BOARDING:

@@ -8,7 +8,7 @@ from lullwing.api.rate_limits import limit_page_file_requests, limit_page_reques
 from lullwing.context import get_current_time
 from lullwing.domain.flight_snapshot import FlightSnapshot
 from lullwing.domain.leg_records import FlightStatus
-from lullwing.domain.live_position import compute_flown_share, locate_aircraft
+from lullwing.domain.live_position import compute_flown_fraction, locate_aircraft
 from lullwing.domain.live_status import describe_live_status
 from lullwing.domain.live_stops import list_live_stops
 from lullwing.domain.local_time import format_dated_time, format_local_date, format_local_time
@@ -49,7 +49,7 @@ blueprint.add_app_template_filter(format_local_time)
 @blueprint.get("/live/<token>")
 @limit_page_requests
 def get_live_page(token: str) -> Response:
-    """Render the page. The `map` query parameter is the key of land that the client has."""
+    """Render the page. The `map` query parameter identifies the client's cached base map."""
     now = get_current_time()
     flight = find_shared_flight(token, now)
     if flight is None:
@@ -69,7 +69,7 @@ def _render_flight(flight: FlightSnapshot, loaded_map_key: str | None) -> str:
         step_index=STEP_INDEX_BY_STATUS.get(flight.progress.status),
         position=position,
         location_text=position and describe_location(position.lat, position.lon),
-        flown_percent=round(100 * compute_flown_share(flight, position)),
+        flown_percent=round(100 * compute_flown_fraction(flight, position)),
         live_map=draw_live_map(flight, position),
         loaded_map_key=loaded_map_key,
         refresh_seconds=REFRESH_INTERVAL_SECONDS,

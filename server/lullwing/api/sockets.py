@@ -1,4 +1,4 @@
-"""Admits Socket.IO clients to their rooms. Each connects with `auth: {token}`."""
+"""Authenticates Socket.IO clients and joins their rooms. Each connects with `auth: {token}`."""
 
 import logging
 from collections.abc import Iterator

@@ -1,4 +1,4 @@
-"""Which status changes become alerts, and for how long an alert is worth sending."""
+"""Which status changes become alerts, and for how long an alert stays relevant."""
 
 from collections.abc import Collection
 from datetime import datetime

@@ -11,9 +11,9 @@ from lullwing.domain.notification_wording import (
     NotificationText,
     capitalize_first,
     describe_belt,
+    describe_gate,
     describe_time_shift,
     join_sentences,
-    name_gate,
 )
 from lullwing.domain.status_changes import StatusChange
 
@@ -24,7 +24,7 @@ def write_alert(flight: FlightSnapshot, change: StatusChange) -> NotificationTex
     return WRITER_BY_KIND[change.kind](flight, change)
 
 
-def _name_flight(flight: FlightSnapshot) -> str:
+def _get_flight_name(flight: FlightSnapshot) -> str:
     return flight.flight_number or "Your flight"
 
 
@@ -44,7 +44,7 @@ def _write_location_alert(flight: FlightSnapshot, change: StatusChange) -> Notif
     is_arrival = change.airport_role is AirportRole.ARRIVAL
     noun = f"Arrival {change.kind}" if is_arrival else change.kind.capitalize()
     verb = "arrives at" if is_arrival else "departs from"
-    body = f"{_name_flight(flight)} {verb} {change.kind} {change.new_value}"
+    body = f"{_get_flight_name(flight)} {verb} {change.kind} {change.new_value}"
     if change.old_value is None:
         return NotificationText(f"{noun} {change.new_value} assigned", f"{body}.")
     title = f"{noun} changed to {change.new_value}"
@@ -56,30 +56,32 @@ def _write_delay_alert(flight: FlightSnapshot, change: StatusChange) -> Notifica
     direction = "earlier" if datetime.fromisoformat(change.new_value) < old_time else "later"
     verb = "leaving" if change.airport_role is AirportRole.DEPARTURE else "arriving"
     body = _describe_expected_time(flight, change.airport_role)
-    return NotificationText(f"{_name_flight(flight)} is {verb} {direction}", body)
+    return NotificationText(f"{_get_flight_name(flight)} is {verb} {direction}", body)
 
 
 def _write_cancellation_alert(flight: FlightSnapshot, _: StatusChange) -> NotificationText:
     body = f"Your airline can help with another way to {flight.schedule.destination.iata}."
-    return NotificationText(f"{_name_flight(flight)} is canceled", body)
+    return NotificationText(f"{_get_flight_name(flight)} is canceled", body)
 
 
 def _write_boarding_alert(flight: FlightSnapshot, _: StatusChange) -> NotificationText:
-    gate_text = capitalize_first(name_gate(flight.state.term_dep, flight.state.gate_dep))
+    gate_text = capitalize_first(describe_gate(flight.state.term_dep, flight.state.gate_dep))
     time_text = _describe_expected_time(flight, AirportRole.DEPARTURE)
     body = join_sentences(gate_text and f"{gate_text}.", time_text)
-    return NotificationText(f"{_name_flight(flight)} is boarding", body)
+    return NotificationText(f"{_get_flight_name(flight)} is boarding", body)
 
 
 def _write_departure_alert(flight: FlightSnapshot, change: StatusChange) -> NotificationText:
     predicate = "has left the gate" if change.kind is EventKind.DEPART else "is in the air"
     body = _describe_expected_time(flight, AirportRole.ARRIVAL)
-    return NotificationText(f"{_name_flight(flight)} {predicate}", body)
+    return NotificationText(f"{_get_flight_name(flight)} {predicate}", body)
 
 
 def _write_diversion_alert(flight: FlightSnapshot, _: StatusChange) -> NotificationText:
     airport = flight.arrival_airport
-    title = f"{_name_flight(flight)} is heading to {airport.city if airport else 'another airport'}"
+    title = (
+        f"{_get_flight_name(flight)} is heading to {airport.city if airport else 'another airport'}"
+    )
     airport_text = f"The new arrival airport is {airport.iata if airport else 'not known yet'}."
     return NotificationText(title, f"{airport_text} Your crew will explain what happens next.")
 
@@ -88,7 +90,7 @@ def _write_landing_alert(flight: FlightSnapshot, _: StatusChange) -> Notificatio
     airport = flight.arrival_airport
     airport_text = f"You’re on the ground at {airport.iata if airport else 'another airport'}."
     body = join_sentences(airport_text, describe_belt(flight))
-    return NotificationText(f"{_name_flight(flight)} has landed", body)
+    return NotificationText(f"{_get_flight_name(flight)} has landed", body)
 
 
 def _write_belt_alert(flight: FlightSnapshot, change: StatusChange) -> NotificationText:

@@ -1,4 +1,4 @@
-"""How far one user's flight has come: its status, and whether it is listed or in the logbook."""
+"""The status of one user's flight, and whether it is listed or in the logbook."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta

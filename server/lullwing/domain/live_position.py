@@ -13,7 +13,7 @@ MAX_REPORT_AGE_MINUTES = 10
 # A leg keeps its last position when later reports omit it, as they do over an ocean.
 MAX_REPORT_LAG_KM = 300
 
-STATUSES_IN_THE_AIR = frozenset({FlightStatus.AIRBORNE, FlightStatus.DIVERTED})
+AIRBORNE_STATUSES = frozenset({FlightStatus.AIRBORNE, FlightStatus.DIVERTED})
 
 
 @dataclass(frozen=True)
@@ -23,7 +23,7 @@ class LivePosition(Position):
 
 def locate_aircraft(flight: FlightSnapshot) -> LivePosition | None:
     """Return a current reported position, else an estimate from the times, else None."""
-    if not _is_in_the_air(flight):
+    if not _is_airborne(flight):
         return None
     reported, estimated = _get_reported_position(flight), _estimate_position(flight)
     if reported is None or estimated is None:
@@ -33,7 +33,7 @@ def locate_aircraft(flight: FlightSnapshot) -> LivePosition | None:
     return estimated if lag_km > MAX_REPORT_LAG_KM else reported
 
 
-def compute_flown_share(flight: FlightSnapshot, position: Position | None) -> float:
+def compute_flown_fraction(flight: FlightSnapshot, position: Position | None) -> float:
     if position is None:
         return 1.0 if flight.progress.status is FlightStatus.LANDED else 0.0
     flown_km = compute_distance_km(flight.plan.origin, position)
@@ -41,10 +41,10 @@ def compute_flown_share(flight: FlightSnapshot, position: Position | None) -> fl
     return flown_km / total_km if total_km else 0.0
 
 
-def _is_in_the_air(flight: FlightSnapshot) -> bool:
+def _is_airborne(flight: FlightSnapshot) -> bool:
     status = flight.progress.status
     if flight.has_live_status:
-        return status in STATUSES_IN_THE_AIR
+        return status in AIRBORNE_STATUSES
     return status is FlightStatus.SCHEDULED and flight.taken_at >= flight.plan.takeoff_at
 
 

@@ -46,7 +46,9 @@ def describe_live_status(flight: FlightSnapshot) -> LiveStatus:
         return _describe_manual_flight(flight)
     explanation = f"Expected {_describe_arrival(flight)}."
     if status in STATUSES_AT_GATE:
-        return LiveStatus(*_label_departure(flight), _describe_departure(flight), explanation)
+        return LiveStatus(
+            *_select_departure_label(flight), _describe_departure(flight), explanation
+        )
     label = "Departed" if status is FlightStatus.DEPARTED else "In the air"
     headline = f"Arrives in about {_format_time_until(flight, flight.progress.arrival_at)}"
     return LiveStatus(label, Tone.ACTIVE, headline, explanation)
@@ -102,7 +104,7 @@ def _describe_manual_flight(flight: FlightSnapshot) -> LiveStatus:
     return LiveStatus("No live status", Tone.NEUTRAL, headline, explanation)
 
 
-def _label_departure(flight: FlightSnapshot) -> tuple[str, Tone]:
+def _select_departure_label(flight: FlightSnapshot) -> tuple[str, Tone]:
     progress = flight.progress
     if flight.taken_at >= flight.plan.takeoff_at:
         return "Awaiting update", Tone.NEUTRAL

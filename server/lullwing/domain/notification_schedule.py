@@ -52,15 +52,15 @@ def _plan_before_departure(
 ) -> PlannedNotification:
     scheduled_for = progress.departure_at - timedelta(hours=LEAD_HOURS_BY_KIND[kind])
     is_before_departure = progress.status in STATUSES_AT_GATE and now < progress.departure_at
-    is_awaited = scheduled_for > now or previous_state is NotificationState.PENDING
-    state = _resolve_state(previous_state, is_pending=is_before_departure and is_awaited)
+    is_future_or_pending = scheduled_for > now or previous_state is NotificationState.PENDING
+    state = _resolve_state(previous_state, is_pending=is_before_departure and is_future_or_pending)
     return PlannedNotification(kind, scheduled_for, state)
 
 
 def _plan_welcome(
     progress: FlightProgress, previous_state: NotificationState | None, now: datetime
 ) -> PlannedNotification:
-    # During taxi-in the gate arrival is still ahead.
+    # During taxi-in the gate arrival is still in the future.
     scheduled_for = progress.marked_landed_at or min(progress.arrival_at, now)
     expires_at = min(
         scheduled_for + timedelta(hours=WELCOME_MAX_AGE_HOURS),

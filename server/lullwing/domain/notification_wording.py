@@ -36,7 +36,7 @@ def write_preflight_report(
     flight: FlightSnapshot, forecast: Forecast | None, valid_at: datetime, shown_at: datetime
 ) -> NotificationText:
     """`valid_at` is the last time at which `forecast` was known to be the latest."""
-    title = f"Preflight report for {flight.flight_number or _name_by_destination(flight)}"
+    title = f"Preflight report for {flight.flight_number or _describe_by_destination(flight)}"
     time_text = format_dated_time(valid_at, flight.schedule.origin, shown_at)
     if forecast is None:
         invitation = "Open Lullwing with a connection to check the ride and any storms."
@@ -53,9 +53,9 @@ def write_preflight_report(
 
 def write_reminder(flight: FlightSnapshot) -> NotificationText:
     origin, state, departure_at = flight.schedule.origin, flight.state, flight.progress.departure_at
-    subject = flight.flight_number or capitalize_first(_name_by_destination(flight))
+    subject = flight.flight_number or capitalize_first(_describe_by_destination(flight))
     shift = describe_time_shift(flight.schedule.departure_at, departure_at)
-    location = ", ".join(filter(None, [origin.iata, name_gate(state.term_dep, state.gate_dep)]))
+    location = ", ".join(filter(None, [origin.iata, describe_gate(state.term_dep, state.gate_dep)]))
     body = join_sentences(
         f"From {location}.",
         shift and f"Departure is {shift} than scheduled.",
@@ -83,7 +83,7 @@ def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
-def name_gate(terminal: str | None, gate: str | None) -> str:
+def describe_gate(terminal: str | None, gate: str | None) -> str:
     """Return the known parts of "terminal 3, gate B4"."""
     return ", ".join(filter(None, [terminal and f"terminal {terminal}", gate and f"gate {gate}"]))
 
@@ -101,7 +101,7 @@ def describe_time_shift(old_time: datetime, new_time: datetime) -> str | None:
     return f"{spell_duration(round(abs(minutes)))} {'later' if minutes > 0 else 'earlier'}"
 
 
-def _name_by_destination(flight: FlightSnapshot) -> str:
+def _describe_by_destination(flight: FlightSnapshot) -> str:
     return f"your flight to {flight.schedule.destination.city}"
 
 

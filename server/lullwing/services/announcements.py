@@ -1,6 +1,6 @@
 """Tells connected devices and open live pages to reload a flight. Call it after the commit.
 
-An announcement is best effort: a client that misses one catches up on its next refresh.
+An announcement is best effort: a client that misses one gets the change on its next refresh.
 """
 
 import logging

@@ -1,4 +1,4 @@
-"""The upkeep of a guest's flight, which runs on request because no task knows the flight."""
+"""Refreshes a guest's flight on request. It is not stored, so no periodic task updates it."""
 
 from datetime import datetime
 

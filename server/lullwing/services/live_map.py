@@ -20,8 +20,8 @@ from lullwing.domain.route_projection import (
 from lullwing.reference.land import load_land_rings
 
 BASE_MAP_CACHE_SIZE = 256
-# An airport above this share of the height has its label above it, away from the track.
-UPPER_LABEL_HEIGHT_SHARE = 0.4
+# An airport above this fraction of the height has its label above it, away from the track.
+UPPER_LABEL_HEIGHT_FRACTION = 0.4
 
 
 @dataclass(frozen=True)
@@ -32,7 +32,7 @@ class AirportMarker:
 
     @property
     def has_label_above(self) -> bool:
-        return self.y < VIEW_HEIGHT * UPPER_LABEL_HEIGHT_SHARE
+        return self.y < VIEW_HEIGHT * UPPER_LABEL_HEIGHT_FRACTION
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,4 @@
-"""Upkeep of sign-in codes, sessions and entitlements."""
+"""Periodic maintenance of sign-in codes, sessions and entitlements."""
 
 import logging
 

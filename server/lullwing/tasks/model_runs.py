@@ -15,5 +15,5 @@ def check_model_run() -> None:
 @worker_ready.connect
 @beat_init.connect
 def enqueue_startup_check(**_signal_arguments: object) -> None:
-    """Spare a new deployment, or one whose worker was killed, the wait for the hourly check."""
+    """Check at startup, so a new deployment or an interrupted ingest does not wait an hour."""
     check_model_run.delay()

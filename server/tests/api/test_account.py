@@ -10,22 +10,15 @@ from tests.support.accounts import (
     receive_code,
     sign_in,
 )
+from tests.support.flights import add_flight, build_listed_input, build_manual_input
 
 TOGGLES = {"preflight": False, "reminder": True, "landed": False, "alert": True}
-LISTED_LEG = {"kind": "listed", "flightNumber": "UA523", "date": "2027-07-16"}
-MANUAL_LEG = {
-    "kind": "manual",
-    "schedule": {"date": "2027-07-16", "departureTime": "07:00", "arrivalTime": "15:30"},
-}
 
 
 def add_flights(client):
     """Add a listed and a manual flight, and return their ids."""
-    responses = [
-        client.post("/flights", json={"leg": {"origin": "SFO", "destination": "JFK", **leg}})
-        for leg in (LISTED_LEG, MANUAL_LEG)
-    ]
-    return [response.json["detail"]["flight"]["id"] for response in responses]
+    leg_inputs = (build_listed_input(), build_manual_input())
+    return [add_flight(client, leg_input).removeprefix("/flights/") for leg_input in leg_inputs]
 
 
 def find_tables_containing(app, identifiers):

@@ -47,7 +47,7 @@ def test_notifications_can_be_enabled(user_client, manual_url):
         ({"cruiseFl": 310}, "cruiseFl", 310),
     ],
 )
-def test_manual_edit_rebuilds_at_once(user_client, manual_url, fields, name, expected_value):
+def test_manual_edit_rebuilds_immediately(user_client, manual_url, fields, name, expected_value):
     detail = patch_schedule(user_client, manual_url, **fields).json
 
     assert detail["forecast"][name] == expected_value
@@ -119,7 +119,7 @@ def test_edit_into_the_future_removes_the_landing_mark(user_client, manual_url, 
     assert response.json["flight"]["status"] == "scheduled"
 
 
-def test_deleted_flight_is_gone(user_client, manual_url):
+def test_deleted_flight_is_not_served(user_client, manual_url):
     assert user_client.delete(manual_url).status_code == 204
 
     assert user_client.get(manual_url).status_code == 404

@@ -34,7 +34,7 @@ async function fetchPage() {
 }
 
 function replaceContent(page) {
-  // The server leaves out the land that this page already has.
+  // The server omits the land path that this page already has.
   page.querySelector('#land:not([d])')?.replaceWith(document.getElementById('land'));
   document.getElementById('content').replaceWith(page.getElementById('content'));
   if (document.title !== page.title) {
