@@ -1,6 +1,7 @@
 // Starts the server's dev entry point on a new database, for acceptance tests and screenshots.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import type {Socket} from 'node:net';
 import {createInterface} from 'node:readline';
 
 import type {
@@ -13,11 +14,8 @@ import type {
 export type LegInput = FlightCreateRequest['leg'];
 export type Plan = 'monthly' | 'lifetime';
 
-export class DevServer {
-  constructor(
-    readonly url: string,
-    readonly stopProcess: () => Promise<void>,
-  ) {}
+export class DevServerClient {
+  constructor(readonly url: string) {}
 
   async sendRequest<Result = undefined>(
     method: string,
@@ -51,8 +49,18 @@ export class DevServer {
   }
 }
 
-/** With `hasWorker`, tasks run in a Celery worker, so a control returns before they finish. */
-export async function startDevServer({hasWorker = false} = {}): Promise<DevServer> {
+export interface DevServer extends DevServerClient {
+  stopProcess: () => Promise<void>;
+}
+
+/**
+ * With `hasWorker`, tasks run in a Celery worker, so a control returns before they finish. With
+ * `isUnreferenced`, the server does not keep this process alive, and stops when this process exits.
+ */
+export async function startDevServer({
+  hasWorker = false,
+  isUnreferenced = false,
+} = {}): Promise<DevServer> {
   const options = hasWorker ? ['--worker'] : [];
   const serverProcess = spawn('.venv/bin/python', ['-m', 'dev.temporary_server', ...options], {
     cwd: 'server',
@@ -71,8 +79,15 @@ export async function startDevServer({hasWorker = false} = {}): Promise<DevServe
     createInterface(serverProcess.stdout).once('line', resolve);
     exitEvent.then(() => reject(new Error(`the dev server exited:\n${errorOutput}`)), reject);
   });
-  return new DevServer(url, async () => {
+  if (isUnreferenced) {
+    serverProcess.unref();
+    serverProcess.stdio.forEach(pipe => (pipe as Socket).unref());
+  }
+
+  async function stopProcess(): Promise<void> {
     serverProcess.stdin.end();
     await exitEvent;
-  });
+  }
+
+  return Object.assign(new DevServerClient(url), {stopProcess});
 }

@@ -1,45 +1,29 @@
 import {randomUUID} from 'node:crypto';
 
 import {screen} from '@testing-library/react-native';
-import {SAMPLE_LEG, SAMPLE_TIME} from 'dev/sampleLegs';
+import {SAMPLE_TIME} from 'dev/sampleLegs';
 import {readGuestSummaries, writeGuestFlight} from 'stores/guestFlightStorage';
 import {deleteRecords} from 'stores/recordStorage';
 import {STORAGE_KEYS, STORAGE_PREFIXES} from 'stores/storageKeys';
-import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
+import {EMAIL, setUpAcceptanceContext} from 'test/support/acceptanceContext';
 import {completeSignIn, dumpStorage} from 'test/support/accountActions';
 import {createTestDevice} from 'test/support/testDevice';
 import {enterText, openAppTab, pressButton} from 'test/support/userActions';
 
-const EMAIL = 'ada@example.com';
 const EMPTY_TITLE = 'Add your first flight';
 const SIGNED_IN_TEXT = 'Your flights are kept in this account';
 
 const context = setUpAcceptanceContext();
 
-async function readCode(email = EMAIL) {
-  return (await context.server.sendRequest('GET', `/dev/sign-in-code?email=${email}`)).code;
-}
-
-function signInAs(email) {
-  return completeSignIn(email, () => readCode(email));
-}
-
 async function listAccountFlightIds() {
   const {token} = await context.server.createSession(EMAIL);
-  const {flights} = await context.server.sendRequest('GET', '/flights', undefined, token);
-  return flights.map(flight => flight.id);
-}
-
-async function storeGuestFlight() {
-  const detail = await context.server.sendRequest('POST', '/guest/flights', {leg: SAMPLE_LEG});
-  await writeGuestFlight(detail, Date.parse(SAMPLE_TIME));
-  return detail;
+  return (await context.listFlights(token)).map(flight => flight.id);
 }
 
 async function signInFromSettings() {
   await context.device.startApp('settings');
   await pressButton('Sign in');
-  await signInAs(EMAIL);
+  await context.signInWithCode();
 }
 
 /** The server applies each merge request, but only the first `deliveredCount` responses arrive. */
@@ -60,7 +44,7 @@ describe('sign-in', () => {
   test('a fresh install, signed in, shows the empty state and the Add button', async () => {
     await context.device.startApp();
     await pressButton('Continue with email');
-    await signInAs(EMAIL);
+    await context.signInWithCode();
     expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Add flight'})).toBeOnTheScreen();
   });
@@ -69,7 +53,7 @@ describe('sign-in', () => {
     await context.device.startApp('sign-in');
     let code;
     await completeSignIn(EMAIL, async () => {
-      code = await readCode();
+      code = await context.readSignInCode();
       return code === '000000' ? '111111' : '000000';
     });
     expect(await screen.findByRole('alert')).toHaveTextContent(/code wrong or expired/);
@@ -80,9 +64,9 @@ describe('sign-in', () => {
 
 describe('guest merge', () => {
   test('moves a guest flight into the account', async () => {
-    const {flight} = await storeGuestFlight();
+    const {flight} = await context.storeGuestFlight();
     await context.device.startApp('sign-in');
-    await signInAs(EMAIL);
+    await context.signInWithCode();
     await screen.findByText('JFK');
     await screen.unmountAsync();
     expect(await listAccountFlightIds()).toEqual([flight.id]);
@@ -90,7 +74,7 @@ describe('guest merge', () => {
   });
 
   test('moves a flight whose stored detail is lost', async () => {
-    const {flight} = await storeGuestFlight();
+    const {flight} = await context.storeGuestFlight();
     await deleteRecords([STORAGE_PREFIXES.guestDetail + flight.id]);
     await signInFromSettings();
     await screen.findByText(SIGNED_IN_TEXT);
@@ -108,7 +92,7 @@ describe('guest merge', () => {
   ])(
     'an interrupted merge keeps the flight visible, and finishes on %s',
     async (_, suspend, resume) => {
-      const {flight} = await storeGuestFlight();
+      const {flight} = await context.storeGuestFlight();
       const network = dropMergeResponses();
       await signInFromSettings();
       await screen.findByText(/still a guest/);
@@ -126,7 +110,7 @@ describe('guest merge', () => {
   );
 
   test('500 past flights, interrupted after one batch, merge once each on restart', async () => {
-    const detail = await storeGuestFlight();
+    const detail = await context.storeGuestFlight();
     for (let index = 1; index < 500; index++) {
       const flight = {...detail.flight, id: randomUUID(), number: String(1000 + index)};
       await writeGuestFlight({...detail, flight, forecast: null}, Date.parse(SAMPLE_TIME));
@@ -147,7 +131,7 @@ describe('guest merge', () => {
   });
 
   test('signing out of an interrupted merge keeps the guest flight', async () => {
-    await storeGuestFlight();
+    await context.storeGuestFlight();
     dropMergeResponses();
     await signInFromSettings();
     await screen.findByText(/still a guest/);
@@ -162,8 +146,7 @@ describe('guest merge', () => {
 
 describe('expired token', () => {
   async function startWithExpiredToken() {
-    const {token} = await context.signInUser();
-    const {flight} = await context.server.addAccountFlight(SAMPLE_LEG, token);
+    const {token, flight} = await context.signInWithFlight();
     await context.device.startApp();
     await screen.findByText('JFK');
     await screen.unmountAsync();
@@ -177,7 +160,7 @@ describe('expired token', () => {
     await startWithExpiredToken();
     expect(screen.getByText('JFK')).toBeOnTheScreen();
     await pressButton('Sign in again');
-    await signInAs(EMAIL);
+    await context.signInWithCode();
     await screen.findByText('JFK');
     expect(screen.queryByText(/Your sign-in has expired/)).toBeNull();
   });
@@ -185,36 +168,49 @@ describe('expired token', () => {
   test('signing in as a different user removes the previous user’s data', async () => {
     const flight = await startWithExpiredToken();
     await pressButton('Sign in again');
-    await signInAs('grace@example.com');
+    await context.signInWithCode('grace@example.com');
     await screen.findByText(EMPTY_TITLE);
     expect(await dumpStorage()).not.toMatch(new RegExp(`${EMAIL}|${flight.id}`));
   });
 });
 
-test('deleting the account leaves nothing on the device, and no flights after signing in again', async () => {
-  const {token, account} = await context.signInUser();
-  const {flight} = await context.server.addAccountFlight(SAMPLE_LEG, token);
-  const notificationToggles = {preflight: false, reminder: true, landed: true, alert: true};
-  await context.server.sendRequest('PATCH', '/account', {notificationToggles}, token);
-  await context.device.writeStore(STORAGE_KEYS.takeoffTimes, {
-    takeoffs: [{flightId: flight.id, atMs: Date.parse(SAMPLE_TIME), overridesReport: false}],
-  });
-  await context.device.writeStore(STORAGE_KEYS.breathing, {
-    history: [{id: 'breathing-1', pattern: 'box', minutes: 2, completedAt: SAMPLE_TIME}],
-  });
-  const userValues = [EMAIL, account.id, flight.id, 'breathing-1', '"preflight":false'];
-  await context.device.startApp();
-  await screen.findByText('JFK');
+describe('deleting the account', () => {
+  async function deleteAccount() {
+    await context.device.startApp();
+    await screen.findByText('JFK');
+    await openAppTab('Settings');
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+    await screen.findByText('Continue with email');
+  }
 
-  await openAppTab('Settings');
-  await pressButton('Delete account');
-  await pressButton('Delete everything');
-  await screen.findByText('Continue with email');
-  const storageText = await dumpStorage();
-  expect(userValues.filter(value => storageText.includes(value))).toEqual([]);
-  expect(await context.device.tokenStorage.readToken()).toBeNull();
+  test('leaves no flights after signing in again', async () => {
+    await context.signInWithFlight();
+    await deleteAccount();
 
-  await pressButton('Continue with email');
-  await signInAs(EMAIL);
-  expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+    await pressButton('Continue with email');
+    await context.signInWithCode();
+
+    expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(await listAccountFlightIds()).toEqual([]);
+  });
+
+  test('leaves nothing on the device', async () => {
+    const {token, account, flight} = await context.signInWithFlight();
+    const notificationToggles = {preflight: false, reminder: true, landed: true, alert: true};
+    await context.server.sendRequest('PATCH', '/account', {notificationToggles}, token);
+    await context.device.writeStore(STORAGE_KEYS.takeoffTimes, {
+      takeoffs: [{flightId: flight.id, atMs: Date.parse(SAMPLE_TIME), overridesReport: false}],
+    });
+    await context.device.writeStore(STORAGE_KEYS.breathing, {
+      history: [{id: 'breathing-1', pattern: 'box', minutes: 2, completedAt: SAMPLE_TIME}],
+    });
+    const userValues = [EMAIL, account.id, flight.id, 'breathing-1', '"preflight":false'];
+
+    await deleteAccount();
+
+    const storageText = await dumpStorage();
+    expect(userValues.filter(value => storageText.includes(value))).toEqual([]);
+    expect(await context.device.tokenStorage.readToken()).toBeNull();
+  });
 });

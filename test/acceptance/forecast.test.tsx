@@ -3,6 +3,7 @@ import {ERROR_TEXT} from 'content/errorText';
 import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
 import {chooseAirport, chooseDate, chooseTime} from 'test/support/flightFormActions';
 import {enterText, pressButton} from 'test/support/userActions';
+import {waitForIdleRequests} from 'test/support/waitForIdleRequests';
 import {addCalendarDays, getDeviceDate} from 'utils/time';
 
 const FLIGHT_DATE = '2027-07-16';
@@ -27,9 +28,8 @@ test('a date 400 days ahead shows only the date error and saves nothing', async 
   await pressButton('Find flight');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(ERROR_TEXT.dateOutOfRange);
-  await screen.unmountAsync();
-  const {flights} = await context.server.sendRequest('GET', '/flights', undefined, token);
-  expect(flights).toEqual([]);
+  await waitForIdleRequests();
+  expect(await context.listFlights(token)).toEqual([]);
 });
 
 test('samples of 0.05, 0.25 and 0.25 give one smooth and one moderate segment', async () => {

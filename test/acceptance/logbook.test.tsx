@@ -1,32 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {SAMPLE_DATE, SAMPLE_TIME} from 'dev/sampleLegs';
-import {writeGuestFlight} from 'stores/guestFlightStorage';
-import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
+import {MANUAL_LEG, setUpAcceptanceContext} from 'test/support/acceptanceContext';
 import {getPlaneX, layOutReplay} from 'test/support/replayActions';
 import {openAppTab, pressButton, pressControl} from 'test/support/userActions';
 
-// No source reports the landing of a manually entered flight.
-const MANUAL_LEG = {
-  kind: 'manual',
-  flightNumber: 'UA 523',
-  origin: 'SFO',
-  destination: 'JFK',
-  schedule: {date: SAMPLE_DATE, departureTime: '12:40', arrivalTime: '21:05'},
-};
+// The flight number selects the livery.
+const LEG = {...MANUAL_LEG, flightNumber: 'UA 523'};
+const REPLAY_LABEL = /^Replay San Francisco to New York/;
 const TIME_AFTER_ARRIVAL = '2027-07-16T01:30:00Z';
+const SIX_HOURS_AFTER_ARRIVAL = '2027-07-16T07:05:00Z';
 
 const context = setUpAcceptanceContext();
-
-async function addAccountFlight(plan) {
-  const {token} = await context.signInUser({plan});
-  await context.server.addAccountFlight(MANUAL_LEG, token);
-}
-
-async function addGuestFlight() {
-  const detail = await context.server.sendRequest('POST', '/guest/flights', {leg: MANUAL_LEG});
-  await context.device.storeGuestSession();
-  await writeGuestFlight(detail, Date.parse(SAMPLE_TIME));
-}
 
 async function markFlightLanded() {
   await context.setTime(TIME_AFTER_ARRIVAL);
@@ -40,7 +23,7 @@ async function markFlightLanded() {
 }
 
 async function openReplay() {
-  await pressButton(/^Replay San Francisco to New York/);
+  await pressButton(REPLAY_LABEL);
   await layOutReplay();
 }
 
@@ -49,8 +32,21 @@ async function expectPlaneToMoveEast() {
   await waitFor(() => expect(getPlaneX()).toBeGreaterThan(startX));
 }
 
-test('a flight marked as landed is in the logbook, and its replay plays', async () => {
-  await addAccountFlight();
+test('a flight marked as landed moves from the flight list to the logbook', async () => {
+  await context.signInWithFlight({leg: LEG});
+  await markFlightLanded();
+
+  // A just-landed flight stays on the list for a while, for its baggage belt.
+  await context.setTime(SIX_HOURS_AFTER_ARRIVAL);
+  await context.device.restartApp('flights');
+
+  expect(await screen.findByText('Add your next flight')).toBeOnTheScreen();
+  await openAppTab('Logbook');
+  expect(await screen.findByRole('button', {name: REPLAY_LABEL})).toBeOnTheScreen();
+});
+
+test('the replay of a flight marked as landed plays', async () => {
+  await context.signInWithFlight({leg: LEG});
   await markFlightLanded();
   await openReplay();
 
@@ -58,7 +54,7 @@ test('a flight marked as landed is in the logbook, and its replay plays', async 
 });
 
 test('the livery is locked for a free user and opens the paywall', async () => {
-  await addAccountFlight();
+  await context.signInWithFlight({leg: LEG});
   await markFlightLanded();
   await openReplay();
   await pressControl('radio', 'Airline colors');
@@ -69,7 +65,7 @@ test('the livery is locked for a free user and opens the paywall', async () => {
 });
 
 test('a Pro user gets the livery', async () => {
-  await addAccountFlight('lifetime');
+  await context.signInWithFlight({leg: LEG, plan: 'lifetime'});
   await markFlightLanded();
   await openReplay();
 
@@ -78,7 +74,7 @@ test('a Pro user gets the livery', async () => {
 });
 
 test('a guest replays a landed flight offline after a restart, with the plain plane', async () => {
-  await addGuestFlight();
+  await context.storeGuestFlight(LEG);
   await markFlightLanded();
   await context.device.setOnline(false);
   await context.device.restartApp('logbook');

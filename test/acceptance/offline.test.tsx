@@ -1,45 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {QueryClientProvider} from '@tanstack/react-query';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {ARTICLES} from 'content/articles/catalog';
-import {createListedLeg} from 'dev/sampleLegs';
+import {createListedLeg, SAMPLE_TIME} from 'dev/sampleLegs';
 import {ActivityIndicator} from 'react-native';
-import {writeGuestFlight} from 'stores/guestFlightStorage';
 import {STORAGE_KEYS, STORAGE_PREFIXES} from 'stores/storageKeys';
 import {createCompletedSession} from 'test/factories/breathingSessions';
 import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
+import {createTestDevice} from 'test/support/testDevice';
 import {openAppTab, pressButton} from 'test/support/userActions';
+import {waitForIdleRequests} from 'test/support/waitForIdleRequests';
 import {HOUR_MS, MINUTE_MS} from 'utils/time';
 
 const TOMORROW_LEG = createListedLeg('UA 523', 'SFO', 'JFK', '2027-07-16');
 
 const context = setUpAcceptanceContext();
 
-function advanceDeviceClock(durationMs) {
-  context.device.clock.setTime(context.device.clock.getTime() + durationMs);
-}
-
-function waitForIdleQueries() {
-  const {client} = screen.UNSAFE_getByType(QueryClientProvider).props;
-  return waitFor(() => expect(client.isFetching()).toBe(0));
-}
-
 async function addAccountFlight() {
-  const {token} = await context.signInUser();
+  const {token} = await context.signInWithFlight({leg: TOMORROW_LEG});
   await context.server.sendRequest('PATCH', '/account', {units: 'metric'}, token);
-  await context.server.addAccountFlight(TOMORROW_LEG, token);
 }
 
 /** Bypasses the Add flight screen, which would open the flight. */
 async function addGuestFlight() {
-  const detail = await context.server.sendRequest('POST', '/guest/flights', {leg: TOMORROW_LEG});
-  await context.device.storeGuestSession();
+  await context.storeGuestFlight(TOMORROW_LEG);
   await context.device.writeStore(STORAGE_KEYS.settings, {units: 'metric'});
-  await writeGuestFlight(detail, context.device.clock.getTime());
 }
 
 describe('in airplane mode', () => {
+  let nowMs;
+
   beforeEach(async () => {
+    nowMs = Date.parse(SAMPLE_TIME);
+    context.device = createTestDevice(context.server, {clock: {getTime: () => nowMs}});
     await context.device.storeGuestSession();
     await context.device.setOnline(false);
     await context.device.startApp();
@@ -48,7 +40,7 @@ describe('in airplane mode', () => {
   /** A foreground event makes the session read the clock without waiting for its next tick. */
   async function advanceSession(durationMs) {
     await context.device.setAppState('inactive');
-    advanceDeviceClock(durationMs);
+    nowMs += durationMs;
     await context.device.setAppState('active');
   }
 
@@ -85,11 +77,11 @@ describe.each([
     await addFlight();
     await context.device.startApp();
     await screen.findByText('Saved for offline');
-    await waitForIdleQueries();
+    await waitForIdleRequests();
     await context.device.setOnline(false);
     // A response that arrived after the clock moved would count as a fresh refresh.
-    await waitForIdleQueries();
-    advanceDeviceClock(30 * HOUR_MS);
+    await waitForIdleRequests();
+    context.device.clock.setTime(context.device.clock.getTime() + 30 * HOUR_MS);
     await context.device.restartApp();
   });
 

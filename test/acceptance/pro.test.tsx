@@ -1,29 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {createListedLeg, SAMPLE_DATE, SAMPLE_LEG} from 'dev/sampleLegs';
-import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
+import {screen, waitFor} from '@testing-library/react-native';
+import {createListedLeg} from 'dev/sampleLegs';
+import {EMAIL, setUpAcceptanceContext} from 'test/support/acceptanceContext';
 import {dragScrubberTo, findScrubber} from 'test/support/mapActions';
 import {createTestDevice} from 'test/support/testDevice';
 import {pressButton, pressControl, pullToRefresh} from 'test/support/userActions';
+import {waitForIdleRequests} from 'test/support/waitForIdleRequests';
 
-const EMAIL = 'ada@example.com';
 const BLURRED_MAP = {name: 'Blurred route map'};
 const OPEN_MAP_LABEL = 'Open the route map';
 const MODERATE_SHARE = 0.35;
 
 const context = setUpAcceptanceContext();
 
-function sendRequest(...requestArguments) {
-  return act(() => context.server.sendRequest(...requestArguments));
-}
-
 function loadAccount(token) {
-  return sendRequest('GET', '/account', undefined, token);
+  return context.server.sendRequest('GET', '/account', undefined, token);
 }
 
 async function addFlight(plan) {
-  const {token} = await context.signInUser({email: EMAIL, plan});
-  const {flight} = await context.server.addAccountFlight(SAMPLE_LEG, token);
+  const {token, flight} = await context.signInWithFlight({plan});
   return {token, path: `flights/${flight.id}`};
 }
 
@@ -47,23 +42,37 @@ test('a free user sees the summary, and the map blurred with an upgrade button',
   expect(screen.getByRole('button', {name: 'Upgrade to Pro'})).toBeVisible();
 });
 
-test('a lifetime purchase unlocks the map and the whole timeline, with no expiry', async () => {
-  const token = await openFlight();
-  const gateChange = {flightNumber: 'UA 523', date: SAMPLE_DATE, origin: 'SFO', gateDep: 'B9'};
-  await sendRequest('POST', '/dev/flights/changes', gateChange);
-  await sendRequest('POST', '/dev/periodic-tasks');
+describe('a lifetime purchase', () => {
+  async function purchaseLifetime() {
+    await pressButton('Upgrade to Pro');
+    await pressControl('radio', /^Lifetime/);
+    await pressButton('Get Lullwing Pro');
+    await pressButton('Done');
+  }
 
-  await pressButton('Upgrade to Pro');
-  await pressControl('radio', /^Lifetime/);
-  await pressButton('Get Lullwing Pro');
-  await pressButton('Done');
+  test('unlocks the map', async () => {
+    await openFlight();
+    await purchaseLifetime();
 
-  await pressButton(OPEN_MAP_LABEL);
-  expect(await findScrubber()).toBeVisible();
-  await pressButton('Back');
-  await pressControl('tab', 'Status');
-  expect(await screen.findByText('Gate changed to B9')).toBeVisible();
-  expect(await loadAccount(token)).toMatchObject({proStatus: 'lifetime', proExpiresAt: null});
+    await pressButton(OPEN_MAP_LABEL);
+    expect(await findScrubber()).toBeVisible();
+  });
+
+  test('unlocks the timeline, with the events from before the purchase', async () => {
+    await openFlight();
+    await context.changeFlight({gateDep: 'B9'});
+    await purchaseLifetime();
+
+    await pressControl('tab', 'Status');
+    expect(await screen.findByText('Gate changed to B9')).toBeVisible();
+  });
+
+  test('has no expiry', async () => {
+    const token = await openFlight();
+    await purchaseLifetime();
+
+    expect(await loadAccount(token)).toMatchObject({proStatus: 'lifetime', proExpiresAt: null});
+  });
 });
 
 test.each([
@@ -75,6 +84,7 @@ test.each([
 
   await pressButton('Upgrade to Pro');
   await pressButton('Get Lullwing Pro');
+  await waitForIdleRequests();
 
   expect(await loadAccount(token)).toMatchObject({isPro: false});
   await waitFor(() => expect(screen.queryAllByText(/didn’t go through/)).toHaveLength(errorCount));
@@ -103,7 +113,7 @@ test('expiry hides the map and the timeline, and keeps every flight', async () =
   await context.device.startApp(path);
   await waitForSavedMap();
 
-  await sendRequest('POST', '/dev/subscriptions', {email: EMAIL, state: 'expired'});
+  await context.server.sendControl('subscriptions', {email: EMAIL, state: 'expired'});
   await pullToRefresh();
 
   expect(await screen.findByRole('img', BLURRED_MAP)).toBeVisible();
@@ -121,6 +131,7 @@ test('the map is one download, and scrubbing makes no request', async () => {
   await pullToRefresh();
   await pressButton(OPEN_MAP_LABEL);
   await findScrubber();
+  await waitForIdleRequests();
   const urls = fetchSpy.mock.calls.map(([request]) => request.url);
 
   for (const share of [0, 0.7, 1, MODERATE_SHARE]) {

@@ -1,14 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {SAMPLE_LEG} from 'dev/sampleLegs';
 import {setUpAcceptanceContext} from 'test/support/acceptanceContext';
 import {pressButton} from 'test/support/userActions';
 
 const context = setUpAcceptanceContext();
 
 async function openFlightFromCard() {
-  const {token} = await context.signInUser();
+  const {token, flight} = await context.signInWithFlight();
   await context.server.sendRequest('PATCH', '/account', {units: 'metric'}, token);
-  const {flight} = await context.server.addAccountFlight(SAMPLE_LEG, token);
   await context.device.startApp();
   await pressButton(/2 storms nearby/);
   await screen.findByText('Closest about 18 km to your right');
@@ -43,7 +41,7 @@ test('a storm opens from the cache after a restart without a connection', async 
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
 });
 
-test('an open storm that a new model run lacks gives way to an explanation', async () => {
+test('an open storm that a new model run lacks is replaced by an explanation', async () => {
   await openFlightFromCard();
   await pressButton('About 74 km to your left');
   await context.device.setOnline(false);

@@ -30,7 +30,7 @@ function writeStore(storageKey, state) {
 
 /**
  * A phone with a fresh install. Its fakes and its storage survive a restart of the app.
- * `api` is a `DevServer` or the result of `createStubApi`.
+ * `api` is a `DevServerClient` or the result of `createStubApi`.
  */
 export function createTestDevice(api, serviceOverrides = {}) {
   const clock = createAdjustableClock();
