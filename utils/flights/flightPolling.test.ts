@@ -15,7 +15,8 @@ test.each([
   ['notOpen', '2027-07-14T07:39:00Z', false],
   ['notOpen', '2027-07-14T07:40:00Z', true],
   ['building', '2027-07-14T07:40:00Z', true],
-  ['unavailable', '2027-07-14T07:40:00Z', false],
+  ['unavailable', '2027-07-14T07:40:00Z', true],
+  ['ready', '2027-07-14T07:40:00Z', false],
 ])('polling for a forecast in the state %s at %s is %s', (forecastState, time, expected) => {
   expect(shouldPollFlight(createFlight({forecastState}), Date.parse(time))).toBe(expected);
 });

@@ -8,8 +8,10 @@ function isForecastPending(
   {forecastState, forecastAvailableAt}: FlightSummary,
   nowMs: number,
 ): boolean {
-  const hasOpened = nowMs >= Date.parse(forecastAvailableAt);
-  return forecastState === 'building' || (forecastState === 'notOpen' && hasOpened);
+  if (forecastState === 'notOpen') {
+    return nowMs >= Date.parse(forecastAvailableAt);
+  }
+  return forecastState === 'building' || forecastState === 'unavailable';
 }
 
 /** True while the status or the forecast is about to change. The belt follows the arrival. */
