@@ -57,6 +57,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
             **REDIS_TIMEOUT_OPTIONS,
         },
         COMPRESS_ALGORITHM="gzip",
+        COMPRESS_LEVEL=4,
     )
     attach_dependencies(app, settings, services)
 
