@@ -20,9 +20,8 @@ import {
   describeTimeDifference,
   getMissingWeatherReason,
 } from 'utils/arrival/arrivalText';
-import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {getArrivalAirport, isArrivalAirportUnknown} from 'utils/flights/flightSummary';
 import {describeForecastAge, describeModelRun} from 'utils/forecast/forecastText';
-import {isArrivalAirportUnknown} from 'utils/status/statusText';
 
 interface ArrivalSectionProps {
   detail: FlightDetail;

@@ -1,13 +1,11 @@
 import {AppText} from 'components/text/AppText';
-import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 /** The error of a field or of a failed action. A screen reader announces it. */
 export function ErrorMessage({text}: {text: string}): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-
+  useAnnouncement(text);
   return (
     <AppText role="alert" variant="detail" color="destructive" style={styles.message}>
       {text}

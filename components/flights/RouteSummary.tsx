@@ -35,7 +35,7 @@ function AirportColumn({airport, align}: {airport: Airport; align: Alignment}): 
         color="secondary"
         align={align}
         maxScale={STOP_MAX_FONT_SCALE}
-        numberOfLines={2}>
+        numberOfLines={3}>
         {airport.city}
       </AppText>
     </View>

@@ -9,9 +9,9 @@ import {useNow} from 'hooks/useNow';
 import {useTakeoff} from 'hooks/useTakeoff';
 import type {ReactNode} from 'react';
 import type {FlightSummary, Forecast} from 'types/generated/api';
+import {isArrivalAirportUnknown} from 'utils/flights/flightSummary';
 import {explainBumps, selectExplainers} from 'utils/inFlight/bumpExplanation';
 import {locateOnTimeline} from 'utils/inFlight/inFlightTimeline';
-import {isArrivalAirportUnknown} from 'utils/status/statusText';
 
 interface InFlightViewProps {
   flight: FlightSummary;

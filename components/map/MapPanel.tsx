@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BAR_MAX_FONT_SCALE} from 'theme/typography';
 import {useIsLargeText} from 'theme/useFontScale';
 import type {FlightSummary, Forecast} from 'types/generated/api';
+import {SAMPLE_DATA_TEXT} from 'utils/flights/flightCardLabel';
 import {describeModelRun} from 'utils/forecast/forecastText';
 import type {MapRoute} from 'utils/map/mapRoute';
 import {
@@ -89,7 +90,7 @@ function GateTimes({flight, route}: {flight: FlightSummary; route: MapRoute}): R
 function PanelFooter({forecast}: {forecast: Forecast}): ReactNode {
   const modelRun = describeModelRun(forecast.modelRunAt, useNow());
   return (
-    <DisclaimerFooter notes={[joinWithDots(forecast.isSampleData && 'Sample data', modelRun)]} />
+    <DisclaimerFooter notes={[joinWithDots(forecast.isSampleData && SAMPLE_DATA_TEXT, modelRun)]} />
   );
 }
 

@@ -181,11 +181,11 @@ describe('states', () => {
   });
 
   test('Retry loads the prices after a failure', async () => {
-    let resolveRequest;
-    const response = new Promise(resolve => (resolveRequest = resolve));
+    let resolveResponse;
+    const response = new Promise(resolve => (resolveResponse = resolve));
     const {api} = await startWithStubApi('pro', {routes: {'GET /capabilities': () => response}});
     await screen.findByLabelText('Loading prices');
-    await act(async () => resolveRequest(createErrorResponse(503, 'serviceUnavailable')));
+    await act(async () => resolveResponse(createErrorResponse(503, 'serviceUnavailable')));
     await screen.findByText(ERROR_TEXT.storeUnavailable);
     api.routes['GET /capabilities'] = {hasFlightSearch: true, hasStore: true};
     await pressButton('Retry');

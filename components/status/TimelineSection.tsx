@@ -8,7 +8,7 @@ import {AppText} from 'components/text/AppText';
 import {type ReactNode, useMemo} from 'react';
 import {View} from 'react-native';
 import type {FlightSummary, TimelineEvent} from 'types/generated/api';
-import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
+import {isPastFlight} from 'utils/flights/flightSummary';
 import {listTimelineEntries, type TimelineEntry} from 'utils/status/timelineText';
 import {formatDeviceTime} from 'utils/time';
 

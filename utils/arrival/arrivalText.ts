@@ -2,13 +2,13 @@
 import type {FlightSummary} from 'types/generated/api';
 import type {TitledText} from 'types/text';
 import {getLocalTime} from 'utils/addFlight/localTime';
-import {getArrivalAirport} from 'utils/flights/flightSummary';
+import {getArrivalAirport, isArrivalAirportUnknown} from 'utils/flights/flightSummary';
 import {
   formatAvailability,
   getMissingForecastReason,
   type MissingForecastReason,
 } from 'utils/forecast/missingForecast';
-import {formatTimeBeside, isArrivalAirportUnknown} from 'utils/status/statusText';
+import {formatTimeBeside} from 'utils/status/statusText';
 import {countMinutesBetween, formatAirportTime, formatDuration, getAirportDate} from 'utils/time';
 
 export type MissingWeatherReason = MissingForecastReason | 'unknownAirport';

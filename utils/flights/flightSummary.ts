@@ -26,6 +26,15 @@ export function isFlightListed(flight: FlightSummary, nowMs: number): boolean {
   return nowMs < Date.parse(flight.listedUntil);
 }
 
+export function isPastFlight(flight: FlightSummary, nowMs: number): boolean {
+  return flight.status === 'landed' || !isFlightListed(flight, nowMs);
+}
+
+/** True between the report of a diversion and the report of its airport. */
+export function isArrivalAirportUnknown({status, divertedTo}: FlightSummary): boolean {
+  return status === 'diverted' && divertedTo === null;
+}
+
 export function isSameLeg(first: FlightSummary, second: FlightSummary): boolean {
   return (
     first.airlineCode === second.airlineCode &&

@@ -1,12 +1,12 @@
 import {INTENSITY_LABELS} from 'content/intensityText';
 import type {FlightSummary, Forecast, Intensity} from 'types/generated/api';
+import {isPastFlight} from 'utils/flights/flightSummary';
 import {
   countMinutes,
   type ForecastPeriod,
   listIntensityTotals,
   type MinuteRange,
 } from 'utils/forecast/forecastPeriods';
-import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
 import {formatDeviceTime, formatDuration} from 'utils/time';
 import {FEET_PER_FLIGHT_LEVEL, formatAltitude, formatCount} from 'utils/units';
 

@@ -1,7 +1,7 @@
 // Why a flight has no forecast, and the sentences that say so.
 import type {FlightSummary} from 'types/generated/api';
 import type {TitledText} from 'types/text';
-import {isPastFlight} from 'utils/inFlight/inFlightTimeline';
+import {isPastFlight} from 'utils/flights/flightSummary';
 import {formatAirportTime, formatCalendarDate, getAirportDate} from 'utils/time';
 
 export type MissingForecastReason =

@@ -1,6 +1,6 @@
 // Where a flight is on its forecast, from the device's clock alone, so it works in airplane mode.
 import type {FlightStatus, FlightSummary} from 'types/generated/api';
-import {isFlightListed} from 'utils/flights/flightSummary';
+import {isPastFlight} from 'utils/flights/flightSummary';
 import {HOUR_MS, MINUTE_MS} from 'utils/time';
 
 /** A flight can leave a little early, so the view opens this long before the departure time. */
@@ -26,10 +26,6 @@ export interface TimelinePosition {
   phase: 'beforeStart' | 'enRoute' | 'afterEnd';
   /** Whole minutes after takeoff, within the forecast. */
   elapsedMinutes: number;
-}
-
-export function isPastFlight(flight: FlightSummary, nowMs: number): boolean {
-  return flight.status === 'landed' || !isFlightListed(flight, nowMs);
 }
 
 export function getEarliestTakeoffMs({schedDep, departureAt}: FlightSummary): number {

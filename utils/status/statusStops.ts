@@ -1,12 +1,8 @@
 // What the Status tab shows for the departure and the arrival.
 import type {Airport, FlightSummary} from 'types/generated/api';
 import {type FlightPhase, getFlightPhase, type StatusChip} from 'utils/flights/flightPhase';
-import {getArrivalAirport} from 'utils/flights/flightSummary';
-import {
-  describeTimeShift,
-  formatTimeBeside,
-  isArrivalAirportUnknown,
-} from 'utils/status/statusText';
+import {getArrivalAirport, isArrivalAirportUnknown} from 'utils/flights/flightSummary';
+import {describeTimeShift, formatTimeBeside} from 'utils/status/statusText';
 import {formatAirportTime, formatCalendarDate, getAirportDate} from 'utils/time';
 
 /** In other phases, an estimate that repeats the timetable is no evidence of punctuality. */

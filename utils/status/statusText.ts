@@ -3,6 +3,7 @@ import type {FlightSummary} from 'types/generated/api';
 import type {TitledText} from 'types/text';
 import {getPhaseDetail} from 'utils/flights/flightCardStatus';
 import {type FlightPhase, getFlightPhase, type StatusChip} from 'utils/flights/flightPhase';
+import {isArrivalAirportUnknown} from 'utils/flights/flightSummary';
 import {joinWithDots} from 'utils/text';
 import {
   countDaysBetween,
@@ -18,11 +19,6 @@ import {
 const MAX_DURATION_MINUTES = 24 * 60;
 const OVERDUE_STATUS_MINUTES = 15;
 const RARELY_POLLED_PHASES: FlightPhase[] = ['upcoming', 'landed', 'cancelled'];
-
-/** True between the report of a diversion and the report of its airport. */
-export function isArrivalAirportUnknown({status, divertedTo}: FlightSummary): boolean {
-  return status === 'diverted' && divertedTo === null;
-}
 
 /** "15 min later" or "5 min earlier". Null when the times differ by under half a minute. */
 export function describeTimeShift(oldTime: Instant, newTime: Instant): StatusChip | null {
