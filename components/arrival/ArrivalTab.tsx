@@ -77,7 +77,7 @@ function DestinationSections({detail, weather, nowMs}: ArrivalSectionProps): Rea
           lockedCard={!isInFlight && <LockedArrivalCard hasRecentArrivals={hasRecentArrivals} />}>
           {pro => (
             <>
-              {weather && (
+              {weather && pro.hourlyWeather.length > 0 && (
                 <AirportReport airport={getArrivalAirport(flight)} weather={weather} pro={pro} />
               )}
               {hasRecentArrivals && <RecentArrivalsSection arrivals={pro.recentArrivals} />}

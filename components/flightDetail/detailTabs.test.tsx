@@ -197,6 +197,12 @@ describe('ArrivalTab', () => {
     expect(screen.getByRole('img', {name: /Jul 5: 9 min early. Jul 6: on time/})).toBeOnTheScreen();
   });
 
+  test('omits the airport report of a flight that has no hourly weather', async () => {
+    await openTab('Arrival', {arrivalWeather, pro: {hourlyWeather: [], recentArrivals: []}});
+    await screen.findByText('None on record');
+    expect(screen.queryByText('Around landing')).toBeNull();
+  });
+
   test.each([
     [null, 'Not available right now'],
     [[], 'None on record'],

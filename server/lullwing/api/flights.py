@@ -32,7 +32,7 @@ from lullwing.services.flights import (
 )
 from lullwing.services.leg_store import lock_leg
 from lullwing.services.leg_weather import compute_weather
-from lullwing.services.merge import confirm_active_legs, merge_guest_flights
+from lullwing.services.merge import confirm_active_legs, merge_guest_flights, refresh_manual_legs
 from lullwing.services.notifications import schedule_edited_flight, schedule_new_flights
 from lullwing.services.stored_forecasts import store_weather
 
@@ -73,6 +73,7 @@ def merge_flights(body: MergeRequest) -> MergeResult:
     release_connection()
     details_by_id = {detail.flight.id: detail for detail in body.details}
     guest_flights = [restore_flight(detail, now) for detail in details_by_id.values()]
+    refresh_manual_legs(guest_flights, now)
     confirmed_legs = confirm_active_legs(guest_flights, now)
     merged = merge_guest_flights(get_current_user().id, guest_flights, confirmed_legs, now)
     flight_ids = list(merged.ids_by_guest_id.values())

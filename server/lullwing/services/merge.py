@@ -20,10 +20,12 @@ from lullwing.models.leg import Leg, LegIdentity
 from lullwing.services.flights import lock_user_flights
 from lullwing.services.leg_status import get_leg_key
 from lullwing.services.leg_store import save_private_leg, save_shared_leg
+from lullwing.services.leg_weather import refresh_weather
 from lullwing.services.legs import build_listed_leg
 
-# Bounds the source calls of one request. Later flights are polled as private legs.
+# These bound the source calls of one request. The periodic tasks update any later flights.
 MAX_CONFIRMED_LEG_COUNT = 10
+MAX_REFRESHED_LEG_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -53,6 +55,17 @@ def confirm_active_legs(guest_flights: Sequence[Flight], now: datetime) -> list[
             break
         confirmed_legs.append(leg)
     return confirmed_legs
+
+
+def refresh_manual_legs(guest_flights: Sequence[Flight], now: datetime) -> None:
+    """Give the guest's next manual flights their full arrival outlook, which a guest lacks."""
+    guest_legs = [flight.leg for flight in guest_flights]
+    manual_legs = [leg for leg in guest_legs if leg.next_rebuild_at and not leg.has_live_status]
+    manual_legs.sort(key=lambda leg: leg.sched_dep)
+    for leg in manual_legs[:MAX_REFRESHED_LEG_COUNT]:
+        refresh_weather(leg, now)
+        if leg.has_rebuild_failed:
+            break
 
 
 def merge_guest_flights(

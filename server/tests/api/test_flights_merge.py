@@ -9,7 +9,7 @@ from lullwing.models.flight import Flight
 from lullwing.models.leg import Leg
 from lullwing.models.status_event import StatusEvent
 from lullwing.services.merge import MAX_CONFIRMED_LEG_COUNT
-from tests.support.accounts import count_rows, map_concurrently
+from tests.support.accounts import count_rows, map_concurrently, post_receipt
 from tests.support.flights import (
     ARRIVAL_AT,
     add_flight,
@@ -227,6 +227,14 @@ def test_flight_merged_during_a_source_failure_is_polled_later(
 
     assert get_summary(user_client, url)["gateDep"] == "B9"
     assert count_rows(app, StatusEvent) == 1
+
+
+def test_manual_flight_has_its_hourly_arrival_weather_at_once(user_client, manual_detail):
+    post_receipt(user_client, "dev:lifetime:1")
+
+    (url,) = merge_details(user_client, manual_detail)
+
+    assert len(get_detail(user_client, url)["pro"]["hourlyWeather"]) == 5
 
 
 def test_share_token_of_a_device_is_ignored(user_client, manual_detail):
