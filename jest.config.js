@@ -56,8 +56,6 @@ module.exports = {
   // Tests also wait for timers and the server, so one worker would leave its core partly idle.
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   testTimeout: 180_000,
-  // A worker with a larger heap takes so long to exit that Jest reports it as a leak.
-  workerIdleMemoryLimit: '500MB',
   // Tests that render (.tsx) run on both platforms. Other tests (.ts) run once.
   projects: [
     NODE_PROJECT,
